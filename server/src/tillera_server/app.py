@@ -44,9 +44,8 @@ def create_api() -> FastAPI:
     api = FastAPI(
         title="Tillera API",
         version=version("tillera-server"),
-        # Both documentation pages load their scripts from a third-party CDN.
-        docs_url=None,
-        redoc_url=None,
+        # The documentation page loads its scripts from a third-party CDN.
+        docs=None,
         lifespan=dispose_engine_at_shutdown,
         exception_handlers={SQLAlchemyError: handle_database_error},
         responses={

@@ -1,7 +1,8 @@
 """The engine, the declarative base and the classification of database errors."""
 
-from collections.abc import Sequence
-from typing import Annotated, Any
+import asyncio
+from collections.abc import Callable, Sequence
+from typing import Annotated, Any, TypeVar
 
 from fastapi import Depends, Request
 from psycopg.errors import UndefinedTable
@@ -10,7 +11,10 @@ from sqlalchemy.exc import DBAPIError, SQLAlchemyError
 from sqlalchemy.orm import DeclarativeBase
 
 # libpq raises a lower connect_timeout to 2 seconds.
-TIMEOUT_SECONDS = 2
+CONNECTION_TIMEOUT_SECONDS = 2
+READ_TIMEOUT_SECONDS = 4
+
+ResultT = TypeVar("ResultT")
 
 
 class Base(DeclarativeBase):
@@ -25,11 +29,11 @@ class Base(DeclarativeBase):
 def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         database_url,
-        pool_timeout=TIMEOUT_SECONDS,
+        pool_timeout=CONNECTION_TIMEOUT_SECONDS,
         connect_args={
-            "connect_timeout": TIMEOUT_SECONDS,
+            "connect_timeout": CONNECTION_TIMEOUT_SECONDS,
             # Ends a query on an open connection whose host has stopped acknowledging packets.
-            "tcp_user_timeout": TIMEOUT_SECONDS * 1000,
+            "tcp_user_timeout": CONNECTION_TIMEOUT_SECONDS * 1000,
         },
     )
 
@@ -40,6 +44,15 @@ async def get_engine(request: Request) -> Engine:
 
 
 EngineDependency = Annotated[Engine, Depends(get_engine)]
+
+
+async def run_with_timeout(read: Callable[..., ResultT], *arguments: object) -> ResultT:
+    """Run the blocking function `read` in a thread, and stop waiting for it at the timeout."""
+    # libpq waits indefinitely for a server that keeps its connections open but does not answer.
+    try:
+        return await asyncio.wait_for(asyncio.to_thread(read, *arguments), READ_TIMEOUT_SECONDS)
+    except TimeoutError as error:
+        raise SQLAlchemyError(f"no answer within {READ_TIMEOUT_SECONDS} seconds") from error
 
 
 def fetch_rows(engine: Engine, query: Executable, **parameters: object) -> Sequence[Row[Any]]:

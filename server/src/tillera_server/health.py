@@ -4,7 +4,7 @@ from typing import Literal
 
 from fastapi import APIRouter, Response
 
-from tillera_server.database import EngineDependency
+from tillera_server.database import EngineDependency, run_with_timeout
 from tillera_server.reference.repository import read_version
 from tillera_server.schemas import ApiModel
 
@@ -17,7 +17,7 @@ class Health(ApiModel):
 
 
 @router.get("/health", operation_id="getHealth")
-def get_health(engine: EngineDependency, response: Response) -> Health:
+async def get_health(engine: EngineDependency, response: Response) -> Health:
     """Report that the database answers. `referenceVersion` is null before the first import."""
     response.headers["Cache-Control"] = "no-store"
-    return Health(status="ok", reference_version=read_version(engine))
+    return Health(status="ok", reference_version=await run_with_timeout(read_version, engine))

@@ -6,7 +6,7 @@ from urllib.parse import quote
 
 from fastapi import APIRouter, HTTPException, Query, Request, Response
 
-from tillera_server.database import EngineDependency
+from tillera_server.database import EngineDependency, run_with_timeout
 from tillera_server.forecast.repository import read_forecast
 from tillera_server.forecast.schemas import Forecast
 from tillera_server.reference.schemas import Identifier
@@ -34,14 +34,14 @@ router = APIRouter()
         404: {"model": ErrorResponse, "description": "`regionId` is unknown."},
     },
 )
-def get_forecast(
+async def get_forecast(
     request: Request,
     response: Response,
     engine: EngineDependency,
     region_id: Annotated[Identifier, Query(alias="regionId")],
 ) -> Forecast:
     """Return up to ten days from today, for the region's centroid."""
-    days = read_forecast(engine, region_id, now=datetime.now(UTC))
+    days = await run_with_timeout(read_forecast, engine, region_id, datetime.now(UTC))
     if days is None:
         raise HTTPException(404, f"regionId={region_id!r} is unknown.")
     if not days:

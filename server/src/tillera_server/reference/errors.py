@@ -1,11 +1,12 @@
 """The error that refuses an import, and its wording."""
 
-import reprlib
 from collections.abc import Iterator
 from contextlib import contextmanager
 
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
+
+MAX_VALUE_LENGTH = 80
 
 
 class ReferenceDataError(Exception):
@@ -27,6 +28,6 @@ def locate_validation_error(location: str) -> Iterator[None]:
         details = error.errors()[0]
         field = ".".join(str(part) for part in details["loc"])
         if field and details["type"] != "missing":
-            field += f"={reprlib.repr(details['input'])}"
+            field += f"={details['input']!r:.{MAX_VALUE_LENGTH}}"
         parts = [location, field, get_error_reason(details)]
         raise ReferenceDataError(": ".join(filter(None, parts))) from error

@@ -56,7 +56,8 @@ def import_payload(engine: Engine, payload: ReferencePayload) -> bool:
 
 def select_payload(connection: Connection) -> ReferencePayload:
     def select_records(model: type[RegionRecord | VarietyRecord | StandardRecord]) -> Sequence[Any]:
-        return connection.execute(select(model).order_by(model.sort_index)).all()
+        rows = connection.execute(select(model).order_by(model.sort_index))
+        return [row._asdict() for row in rows]
 
     release = connection.execute(select(ReleaseRecord.version, ReleaseRecord.translations)).one()
     return ReferencePayload(

@@ -5,7 +5,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, HTTPException, Query, Request, Response
 
-from tillera_server.database import EngineDependency
+from tillera_server.database import EngineDependency, run_with_timeout
 from tillera_server.reference.body_cache import BodyCache
 from tillera_server.reference.repository import read_version
 from tillera_server.reference.schemas import ReferencePayload
@@ -22,20 +22,20 @@ router = APIRouter()
     response_model=ReferencePayload,
     responses={304: {"description": "`since` equals the published version."}},
 )
-def get_reference(
+async def get_reference(
     request: Request,
     engine: EngineDependency,
     since: Annotated[int, Query(ge=0, description="The version that the client has.")] = 0,
 ) -> Response:
     """Return the regions, varieties, standards and translations."""
-    version = read_version(engine)
+    version = await run_with_timeout(read_version, engine)
     if version is None:
         raise HTTPException(503, "No reference data has been imported.")
     if since == version:
         return Response(status_code=304, headers=CACHE_HEADERS)
 
     body_cache: BodyCache = request.app.state.body_cache
-    body = body_cache.get_body(version)
+    body = await run_with_timeout(body_cache.get_body, version)
     if is_gzip_accepted(request.headers.get("Accept-Encoding", "")):
         headers = {**CACHE_HEADERS, "Content-Encoding": "gzip"}
         return Response(body.compressed, media_type="application/json", headers=headers)

@@ -1,10 +1,10 @@
 """Validators that convert the text of a spreadsheet cell."""
 
 import re
-from contextlib import suppress
 
 from pydantic import ValidationError, ValidatorFunctionWrapHandler
 
+from tillera_server.reference.errors import get_error_reason
 from tillera_server.reference.schemas import MONTH_DAY_PATTERN
 
 # A day and a month with a dot or slash, a month name, a full date or a date serial number.
@@ -13,19 +13,25 @@ EXCEL_DATE_PATTERN = r"\d[./]\d|\d\W*[^\W\d]{3}|[^\W\d]{3}\W*\d|\d-\d+-\d|^\d{5}
 
 def parse_number(text: str, validate: ValidatorFunctionWrapHandler) -> object:
     """Return the one interpretation of `text` that the column's type and limits allow."""
-    candidates = list_number_candidates(text)
-    if not candidates:
-        raise ValueError("expected a number in plain digits, such as 500000 or 48.5")
+    if re.fullmatch(r"[\d.,]+E[+-]\d+", text):
+        raise ValueError(
+            "Excel's scientific notation can drop digits; set the cell's format to Number"
+        )
     valid_values = []
-    for candidate in candidates:
-        with suppress(ValidationError):
+    reason = "expected a number in plain digits, such as 500000 or 48.5"
+    for candidate in list_number_candidates(text):
+        try:
             valid_values.append(validate(candidate))
+        except ValidationError as error:
+            reason = get_error_reason(error.errors()[0])
+    if not valid_values:
+        raise ValueError(reason)
     if len(valid_values) > 1:
         raise ValueError(
             f"ambiguous, either {valid_values[0]:g} or {valid_values[1]:g}; "
             "write it without a thousands separator and with at most two decimals"
         )
-    return valid_values[0] if valid_values else validate(candidates[0])
+    return valid_values[0]
 
 
 def list_number_candidates(text: str) -> list[float]:

@@ -2,7 +2,7 @@
 
 from typing import Annotated, Self
 
-from pydantic import AfterValidator, BeforeValidator, WrapValidator, model_validator
+from pydantic import AfterValidator, BeforeValidator, Field, WrapValidator, model_validator
 
 from tillera_server.reference.files.cells import (
     check_month_day,
@@ -28,6 +28,9 @@ NUMBER = WrapValidator(parse_number)
 ANY_CASE = BeforeValidator(convert_to_lower_case)
 MONTH_DAY = AfterValidator(check_month_day)
 
+# The id of a row in another file, which check_foreign_key looks up.
+ForeignKey = Annotated[str, Field(min_length=1)]
+
 
 class VarietyRow(TableRow):
     id: Identifier
@@ -49,17 +52,17 @@ class AdviceRow(TableRow):
 
 
 class StandardRow(TableRow):
-    region_id: Identifier
-    variety_id: Identifier
+    region_id: ForeignKey
+    variety_id: ForeignKey
     band: Annotated[Band, ANY_CASE]
     window_start: Annotated[str, MONTH_DAY]
     window_end: Annotated[str, MONTH_DAY]
     target_seeds_m2: Annotated[SeedDensity, NUMBER]
     min_plants_m2: Annotated[PlantDensity, NUMBER]
     max_plants_m2: Annotated[PlantDensity, NUMBER]
-    advice_low_id: Identifier
-    advice_ok_id: Identifier
-    advice_high_id: Identifier
+    advice_low_id: ForeignKey
+    advice_ok_id: ForeignKey
+    advice_high_id: ForeignKey
 
     @model_validator(mode="after")
     def check_plant_range(self) -> Self:
