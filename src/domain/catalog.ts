@@ -2,7 +2,7 @@ import type { ReferencePayload, Region, RegionalStandard, Variety } from '@/api/
 
 import { groupBy } from './collections';
 import { createLocalizedText, type LocalizedText, type Translations } from './language';
-import type { Project, ReferenceSnapshot } from './project';
+import { listRecords, type Project, type ProjectDocument, type ReferenceSnapshot } from './project';
 
 /** The reference payload with an index of its standards. */
 export type Catalog = ReferencePayload & { standardsByKey: Map<string, RegionalStandard[]> };
@@ -34,7 +34,11 @@ export function listStandards(
   return catalog.standardsByKey.get(getStandardsKey(regionId, varietyId)) ?? [];
 }
 
-export function listVarieties(catalog: Catalog, regionId: string, type: Variety['type']): Variety[] {
+export function listVarieties(
+  catalog: Catalog,
+  regionId: string,
+  type: Variety['type'],
+): Variety[] {
   return catalog.varieties.filter(
     (variety) => variety.type === type && listStandards(catalog, regionId, variety.id).length > 0,
   );
@@ -74,4 +78,17 @@ export function resolveProjectReference(catalog: Catalog, project: Project): Pro
 
 export function getVarietyName({ variety, translations }: ReferenceSnapshot): LocalizedText {
   return createLocalizedText(variety.name, translations);
+}
+
+/** Falls back on the name in an earlier balance when `catalog` no longer lists `varietyId`. */
+export function findLineVarietyName(
+  catalog: Catalog,
+  document: ProjectDocument,
+  varietyId: string | null,
+): LocalizedText | null {
+  const variety = catalog.varieties.find(({ id }) => id === varietyId);
+  if (variety) return createLocalizedText(variety.name, catalog.translations);
+
+  const balance = listRecords(document, 'profit').find((item) => item.lineVarietyId === varietyId);
+  return balance?.lineVarietyName ?? null;
 }

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big, type BigSource } from 'big.js';
 
 import { isInRange, type NumberLimits } from './limits';
 
@@ -9,11 +9,11 @@ export const M2_PER_HA = 10_000;
 const RESULT_DECIMALS = 10;
 
 /** Rounds half away from zero, and never returns -0. */
-export function roundDecimal(value: Big.BigSource, decimals = RESULT_DECIMALS): number {
+export function roundDecimal(value: BigSource, decimals = RESULT_DECIMALS): number {
   return Big(value).round(decimals, Big.roundHalfUp).toNumber() + 0;
 }
 
-export function roundToCent(value: Big.BigSource): number {
+export function roundToCent(value: BigSource): number {
   return roundDecimal(value, 2);
 }
 
@@ -21,7 +21,7 @@ export function roundUpToInteger(value: Big): number {
   return value.round(0, Big.roundUp).toNumber();
 }
 
-export function sumDecimals(values: readonly Big.BigSource[]): number {
+export function sumDecimals(values: readonly BigSource[]): number {
   return roundDecimal(values.reduce<Big>((sum, value) => sum.plus(value), Big(0)));
 }
 

@@ -56,3 +56,8 @@ export function parseDecimalInput(
   }
   return { error: 'ambiguous', candidates };
 }
+
+export function toggleSign(text: string): string {
+  const digits = text.trim().replace(/^[+−-]/, '');
+  return /^\s*[−-]/.test(text) ? digits : `-${digits}`;
+}

@@ -1,11 +1,15 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { roundDecimal } from './decimal';
 
 export const SEEDBEDS = ['good', 'average', 'difficult'] as const;
 export type Seedbed = (typeof SEEDBEDS)[number];
 
-export const SEEDBED_INCREASE_PCT: Record<Seedbed, number> = { good: 0, average: 10, difficult: 20 };
+export const SEEDBED_INCREASE_PCT: Record<Seedbed, number> = {
+  good: 0,
+  average: 10,
+  difficult: 20,
+};
 
 /** The germination that the standard densities assume. */
 export const STANDARD_GERMINATION_PCT = 95;

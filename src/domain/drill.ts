@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { M2_PER_HA, roundDecimal } from './decimal';
 import { isInRange } from './limits';
@@ -14,8 +14,7 @@ type DrillRate = { targetKgHa: number; targetGrams: number };
 type Weights = { targetGrams: number; measuredGrams: number };
 
 export type CalibrationTest =
-  | { method: 'distance'; distanceM: number }
-  | { method: 'area'; areaM2: number };
+  { method: 'distance'; distanceM: number } | { method: 'area'; areaM2: number };
 
 export function calculateTargetKgHa({ targetSeedsM2, tgwG }: SeedRate): number {
   return roundDecimal(Big(targetSeedsM2).times(tgwG).times(0.01));

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { M2_PER_HA, roundDecimal, roundToCent, roundUpToInteger } from './decimal';
 

@@ -8,10 +8,17 @@ export type Preferences = {
   quoteByVarietyId: Record<string, Pick<OrderPlan, 'seedsPerUnit' | 'unitPrice'>>;
 };
 
-export const DEFAULT_PREFERENCES: Preferences = { language: null, drill: null, quoteByVarietyId: {} };
+export const DEFAULT_PREFERENCES: Preferences = {
+  language: null,
+  drill: null,
+  quoteByVarietyId: {},
+};
 
 /** Keeps the inputs of `record` that the next project will probably share. */
-export function applyRecordToPreferences(preferences: Preferences, record: StepRecord): Preferences {
+export function applyRecordToPreferences(
+  preferences: Preferences,
+  record: StepRecord,
+): Preferences {
   if (record.step === 'sowing') {
     const { widthM, testDistanceM, testAreaM2 } = record;
     return { ...preferences, drill: { widthM, testDistanceM, testAreaM2 } };

@@ -64,19 +64,11 @@ export function removeRecord(document: ProjectDocument, recordId: string): Proje
   return { ...document, records: document.records.filter(({ id }) => id !== recordId) };
 }
 
-export type DuplicateTarget = 'sameSeason' | 'nextSeason';
-
-/** A second plot of the same season needs its own name; next season's plot keeps it. */
-export function duplicateSettings(project: Project, target: DuplicateTarget): ProjectSettings {
-  const { areaHa, rowSpacingCm, regionId, regionSource, varietyId } = project;
-  const isNextSeason = target === 'nextSeason';
-  return {
-    name: isNextSeason ? project.name : '',
-    harvestYear: project.harvestYear + (isNextSeason ? 1 : 0),
-    areaHa,
-    rowSpacingCm,
-    regionId,
-    regionSource,
-    varietyId,
-  };
+/** Newest harvest year first, and within a year in order of creation. */
+export function sortDocuments(documents: readonly ProjectDocument[]): ProjectDocument[] {
+  return [...documents].sort(
+    ({ project: left }, { project: right }) =>
+      right.harvestYear - left.harvestYear ||
+      Number(left.createdAt > right.createdAt) - Number(left.createdAt < right.createdAt),
+  );
 }

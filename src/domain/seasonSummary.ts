@@ -1,5 +1,10 @@
 import { sumDecimals } from './decimal';
-import { aggregateOrders, groupOrders, sumOrderGroup, type AggregatedOrder } from './orderAggregation';
+import {
+  aggregateOrders,
+  groupOrders,
+  sumOrderGroup,
+  type AggregatedOrder,
+} from './orderAggregation';
 import { findLatestBalance, findLatestRecord, type Project, type ProjectDocument } from './project';
 import type { OrderPlan, ProfitBalance } from './records';
 import { findCurrentRecord, isStale } from './staleness';

@@ -1,0 +1,62 @@
+import type { Tone } from '@/constants/theme';
+import { getMonthDay } from '@/domain/calendarDate';
+import type { Verdict } from '@/domain/emergence';
+import { getProfitOutcome, type ProfitOutcome } from '@/domain/profit';
+import type { SowingSetup, StepRecord } from '@/domain/records';
+import { isInWindow } from '@/domain/sowingBand';
+import type { Localizer } from '@/i18n/localizer';
+
+import { describeUnits, formatDifference, formatPlantsM2 } from './resultText';
+
+export const VERDICT_TONES: Record<Verdict, Tone> = {
+  low: 'warning',
+  ok: 'success',
+  high: 'warning',
+};
+
+export const OUTCOME_TONES: Record<ProfitOutcome, Tone> = {
+  gain: 'success',
+  loss: 'error',
+  tie: 'neutral',
+};
+
+export type RecordSummary = { headline: string; caption: string; tone: Tone };
+
+export function summarizeRecord(localizer: Localizer, record: StepRecord): RecordSummary {
+  const { t, numbers, dates } = localizer;
+
+  switch (record.step) {
+    case 'order':
+      return {
+        headline: describeUnits(localizer, record.unitsToOrder),
+        caption: `${numbers.formatEuros(record.totalCost)} · ${numbers.formatQuantity(record.targetSeedsM2, 'seedsM2')}`,
+        tone: 'neutral',
+      };
+    case 'sowing':
+      return {
+        headline: numbers.formatQuantity(record.targetKgHa, 'kilogramsHa', { decimals: 1 }),
+        caption: `${dates.formatDate(record.sowingDate, 'dayMonth')} · ${describeSowingWindow(localizer, record)}`,
+        tone: 'neutral',
+      };
+    case 'emergence':
+      return {
+        headline: formatPlantsM2(localizer, record.plantsM2, record.inputSnapshot.standard),
+        caption: t(`emergence.verdictCaptions.${record.verdict}`),
+        tone: VERDICT_TONES[record.verdict],
+      };
+    case 'profit': {
+      const outcome = getProfitOutcome(record.diffHa);
+      return {
+        headline: `${formatDifference(localizer, record.diffHa)}/ha`,
+        caption: `${t(`profit.modes.${record.mode}`)} · ${t(`profit.outcomes.${outcome}`)}`,
+        tone: OUTCOME_TONES[outcome],
+      };
+    }
+  }
+}
+
+export function describeSowingWindow({ t }: Localizer, record: SowingSetup): string {
+  return isInWindow(getMonthDay(record.sowingDate), record.inputSnapshot.standard)
+    ? t(`sowing.windows.${record.band}`)
+    : t('sowing.outsideWindow');
+}

@@ -1,0 +1,33 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { DEFAULT_PREFERENCES, type Preferences } from '@/domain/preferences';
+import type { Services } from '@/services/types';
+import { createKeyedQueue } from '@/storage/keyedQueue';
+import { PREFERENCES_KEY } from '@/storage/keys';
+import { readPreferences, writePreferences } from '@/storage/preferencesRepository';
+
+export type PreferencesState = {
+  preferences: Preferences;
+  load(): Promise<void>;
+  update(transform: (preferences: Preferences) => Preferences): Promise<void>;
+};
+
+export function createPreferencesStore({ storage }: Services): StoreApi<PreferencesState> {
+  const enqueue = createKeyedQueue();
+
+  return createStore<PreferencesState>((set, get) => ({
+    preferences: DEFAULT_PREFERENCES,
+
+    async load() {
+      set({ preferences: await readPreferences(storage) });
+    },
+
+    update: (transform) =>
+      enqueue(PREFERENCES_KEY, async () => {
+        const preferences = transform(get().preferences);
+        if (preferences === get().preferences) return;
+        await writePreferences(storage, preferences);
+        set({ preferences });
+      }),
+  }));
+}
