@@ -55,6 +55,11 @@ async function startServer(): Promise<void> {
   console.log(`API: http://localhost:${API_PORT}/health`);
 }
 
+function stopProcesses(): void {
+  children.forEach((child) => child.kill());
+  process.exit();
+}
+
 function startExpo(): void {
   console.log('Phone: scan the QR code below with Expo Go, on the same network as this computer.');
   console.log(
@@ -66,11 +71,16 @@ function startExpo(): void {
     stdio: 'inherit',
   });
   children.push(expo);
-  expo.on('exit', (exitCode) => process.exit(exitCode));
+  // In a terminal Expo reads Ctrl-C as a key, and only its exit tells the others to stop.
+  expo.on('exit', (exitCode) => {
+    process.exitCode = exitCode ?? 0;
+    stopProcesses();
+  });
 }
 
-process.on('exit', () => children.forEach((child) => child.kill()));
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
+process.on('SIGTERM', stopProcesses);
+// The terminal sends SIGINT to the children too, and a second signal would interrupt their shutdown.
+process.on('SIGINT', () => process.exit());
 
 void startServer()
   .catch((error: Error) => console.warn(`${error.message}. The app runs on its bundled data.`))

@@ -11,7 +11,9 @@ export function getFakeApiUrl(scenario: string): string {
 }
 
 function createPrefixPattern(text: string): RegExp {
-  return new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\s/g, '\\s')}($|[,:.])`);
+  return new RegExp(
+    `^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\s/g, '\\s')}($|[,:.])`,
+  );
 }
 
 /** Acts as a user, through the accessible names of the screen on top. */
@@ -27,14 +29,21 @@ export class AppDriver {
   }
 
   async open(scenario: Record<string, string> = {}): Promise<void> {
-    const query = new URLSearchParams({ language: this.language, today: '2026-10-12', ...scenario });
+    const query = new URLSearchParams({
+      language: this.language,
+      today: '2026-10-12',
+      ...scenario,
+    });
     await this.page.goto(`/?${query}`);
   }
 
   getControl(name: string): Locator {
     const options = { name: createPrefixPattern(name) };
     return (['radio', 'link', 'tab'] as const)
-      .reduce((locator, role) => locator.or(this.page.getByRole(role, options)), this.page.getByRole('button', options))
+      .reduce(
+        (locator, role) => locator.or(this.page.getByRole(role, options)),
+        this.page.getByRole('button', options),
+      )
       .last();
   }
 
@@ -65,7 +74,11 @@ export class AppDriver {
     await this.press(name);
   }
 
-  async openSampleStep(name: string, step: Step, scenario: Record<string, string> = {}): Promise<void> {
+  async openSampleStep(
+    name: string,
+    step: Step,
+    scenario: Record<string, string> = {},
+  ): Promise<void> {
     await this.openSampleProject(name, scenario);
     await this.press(this.t(`steps.${step}`));
   }
@@ -76,10 +89,18 @@ export class AppDriver {
     if (box === null) throw new Error(`The control name=${name} is not visible`);
 
     const session = await this.page.context().newCDPSession(this.page);
-    const createPoints = (distance: number) => [{ x: box.x + box.width - 30 - distance, y: box.y + box.height / 2 }];
-    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: createPoints(0) });
+    const createPoints = (distance: number) => [
+      { x: box.x + box.width - 30 - distance, y: box.y + box.height / 2 },
+    ];
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: createPoints(0),
+    });
     for (let distance = 15; distance <= 180; distance += 15) {
-      await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: createPoints(distance) });
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: createPoints(distance),
+      });
     }
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }

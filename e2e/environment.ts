@@ -12,7 +12,10 @@ export function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    directories.map((directory) => path.join(directory, 'chromium')).find((file) => existsSync(file));
-  if (executablePath === undefined) throw new Error('No chromium on PATH. Install it, or set CHROMIUM_PATH.');
+    directories
+      .map((directory) => path.join(directory, 'chromium'))
+      .find((file) => existsSync(file));
+  if (executablePath === undefined)
+    throw new Error('No chromium on PATH. Install it, or set CHROMIUM_PATH.');
   return executablePath;
 }

@@ -29,13 +29,16 @@ function createLocationState(location: string): OpenState {
 function createEmergenceState(plants: string): OpenState {
   return async (app) => {
     await app.openSampleStep(COMPLETE, 'emergence');
-    await app.fill({ [`${app.t('emergence.countName', { number: 1 })}: ${app.t('fields.plants')}`]: plants });
+    await app.fill({
+      [`${app.t('emergence.countName', { number: 1 })}: ${app.t('fields.plants')}`]: plants,
+    });
   };
 }
 
 function createProfitState(grainYield: string, seedCost: string): OpenState {
   return async (app) => {
-    const getLabel = (field: 'grainT' | 'seedCost'): string => `${app.t('profit.hybrid')}: ${app.t(`fields.${field}`)}`;
+    const getLabel = (field: 'grainT' | 'seedCost'): string =>
+      `${app.t('profit.hybrid')}: ${app.t(`fields.${field}`)}`;
     await app.openSampleStep(COMPLETE, 'profit');
     await app.fill({ [getLabel('grainT')]: grainYield, [getLabel('seedCost')]: seedCost });
   };
@@ -60,11 +63,16 @@ function createRestoreState(text: string): OpenState {
     await app.open({ projects: 'sample' });
     const fileChooser = app.page.waitForEvent('filechooser');
     await app.press(app.t('tabs.settings'), app.t('backup.title'), app.t('restore.pick'));
-    await (await fileChooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+    await (
+      await fileChooser
+    ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
   };
 }
 
-function createSampleState(getControlNames: (t: AppDriver['t']) => string[], scenario: Scenario = {}): OpenState {
+function createSampleState(
+  getControlNames: (t: AppDriver['t']) => string[],
+  scenario: Scenario = {},
+): OpenState {
   return async (app) => {
     await app.open({ projects: 'sample', api: getFakeApiUrl('current'), ...scenario });
     await app.press(...getControlNames(app.t));
@@ -100,12 +108,25 @@ export const SCREEN_STATES: Record<string, OpenState> = {
   'project-new': (app) => openNewProject(app),
   'project-errors': async (app) => {
     await openNewProject(app);
-    await app.fill({ [app.t('fields.name')]: ' ', [app.t('fields.area')]: '0', [app.t('fields.rowSpacing')]: '12abc' });
+    await app.fill({
+      [app.t('fields.name')]: ' ',
+      [app.t('fields.area')]: '0',
+      [app.t('fields.rowSpacing')]: '12abc',
+    });
   },
   'project-edit': createSampleState((t) => [COMPLETE, t('project.edit')]),
   'project-varieties': createSampleState((t) => [COMPLETE, t('project.edit'), t('fields.variety')]),
-  'project-variety-cleared': createSampleState((t) => [COMPLETE, t('project.edit'), t('fields.region'), 'Bayern']),
-  'project-duplicate': createSampleState((t) => [COMPLETE, t('overview.menu'), t('overview.duplicatePlot')]),
+  'project-variety-cleared': createSampleState((t) => [
+    COMPLETE,
+    t('project.edit'),
+    t('fields.region'),
+    'Bayern',
+  ]),
+  'project-duplicate': createSampleState((t) => [
+    COMPLETE,
+    t('overview.menu'),
+    t('overview.duplicatePlot'),
+  ]),
   'project-regions-empty-search': async (app) => {
     await openNewProject(app);
     await app.press(app.t('project.chooseRegion'));
@@ -139,12 +160,24 @@ export const SCREEN_STATES: Record<string, OpenState> = {
     await app.press(app.t('adjustment.title'), app.t('adjustment.seedbeds.average'));
     await app.fill({ [app.t('adjustment.germination')]: '85' });
   },
-  'order-save-failed': createSampleState((t) => [COMPLETE, t('steps.order'), t('common.save')], { storage: 'full' }),
-  'order-discard': createSampleState((t) => [COMPLETE, t('steps.order'), t('bands.late'), t('common.back')]),
+  'order-save-failed': createSampleState((t) => [COMPLETE, t('steps.order'), t('common.save')], {
+    storage: 'full',
+  }),
+  'order-discard': createSampleState((t) => [
+    COMPLETE,
+    t('steps.order'),
+    t('bands.late'),
+    t('common.back'),
+  ]),
 
   sowing: (app) => app.openSampleStep(COMPLETE, 'sowing'),
-  'sowing-forecast-loading': (app) => app.openSampleStep(EMPTY, 'sowing', { api: getFakeApiUrl('timeout') }),
-  'sowing-calendar': createSampleState((t) => [COMPLETE, t('steps.sowing'), t('fields.sowingDate')]),
+  'sowing-forecast-loading': (app) =>
+    app.openSampleStep(EMPTY, 'sowing', { api: getFakeApiUrl('timeout') }),
+  'sowing-calendar': createSampleState((t) => [
+    COMPLETE,
+    t('steps.sowing'),
+    t('fields.sowingDate'),
+  ]),
   'sowing-outside-window-shortfall-offline': async (app) => {
     await app.openSampleStep(ORDERED, 'sowing', { api: 'offline' });
     await app.press(app.t('fields.sowingDate'), app.t('calendar.nextMonth'));
@@ -170,7 +203,12 @@ export const SCREEN_STATES: Record<string, OpenState> = {
 
   history: createSampleState((t) => [COMPLETE, t('steps.order'), t('history.title')]),
   'history-empty': createSampleState((t) => [EMPTY, t('steps.order'), t('history.title')]),
-  'record-emergence': createSampleState((t) => [COMPLETE, t('steps.emergence'), t('history.title'), `112 ${t('units.plantsM2')}`]),
+  'record-emergence': createSampleState((t) => [
+    COMPLETE,
+    t('steps.emergence'),
+    t('history.title'),
+    `112 ${t('units.plantsM2')}`,
+  ]),
   'record-sowing': async (app) => {
     await app.openSampleStep(COMPLETE, 'sowing');
     await app.press(app.t('history.title'), '62');
@@ -193,6 +231,8 @@ export const SCREEN_STATES: Record<string, OpenState> = {
   'settings-refresh-updated': createRefreshState('updated'),
   'settings-refresh-failed': createRefreshState('server-error'),
   privacy: createSampleState((t) => [t('tabs.settings'), t('privacy.title')]),
-  'backup-preview': createRestoreState(serializeBackup(createLargeFarm(7, 4), '2026-10-01T10:00:00.000Z')),
+  'backup-preview': createRestoreState(
+    serializeBackup(createLargeFarm(7, 4), '2026-10-01T10:00:00.000Z'),
+  ),
   'backup-error': createRestoreState('name;area'),
 };

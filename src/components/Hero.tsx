@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { AppText } from './AppText';
 import type { Stat } from './StatRow';
@@ -17,6 +18,8 @@ type Props = {
 };
 
 export function Hero({ title, subtitle, toolbar, stats, children }: Props): ReactElement {
+  const isCompact = useIsCompact();
+
   return (
     <View>
       <View style={styles.overscrollFill} />
@@ -39,8 +42,13 @@ export function Hero({ title, subtitle, toolbar, stats, children }: Props): Reac
         {stats && (
           <View style={styles.stats}>
             {stats.map(({ label, value }) => (
-              <View key={label} accessible aria-label={`${value} ${label}`} style={styles.stat}>
-                <AppText variant="heading" color="onBrand">
+              <View
+                key={label}
+                accessible
+                aria-label={`${value} ${label}`}
+                style={[styles.stat, !isCompact && styles.evenStat]}
+              >
+                <AppText variant={isCompact ? 'bodyStrong' : 'heading'} color="onBrand">
                   {value}
                 </AppText>
                 <AppText variant="micro" color="onBrand">
@@ -78,9 +86,10 @@ const styles = StyleSheet.create({
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
   stat: {
     flexGrow: 1,
-    minWidth: '28%',
+
     padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.brandTile,
   },
+  evenStat: { minWidth: '30%' },
 });

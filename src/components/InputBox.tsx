@@ -10,7 +10,7 @@ type Props = Omit<TextInputProps, 'aria-label'> & {
   ref?: Ref<TextInput>;
   hasError?: boolean;
   leading?: ReactNode;
-  trailing?: ReactNode;
+
   unit?: string;
 };
 
@@ -18,7 +18,7 @@ export function InputBox({
   label,
   hasError = false,
   leading,
-  trailing,
+
   unit,
   onBlur,
   style,
@@ -46,7 +46,6 @@ export function InputBox({
           {unit}
         </AppText>
       )}
-      {trailing}
     </View>
   );
 }

@@ -53,9 +53,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   option: {
     flex: 1,
-    justifyContent: 'space-evenly',
+    justifyContent: 'space-between',
     gap: spacing.xxs,
     paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radii.card,
     borderWidth: sizes.borderActive,
     borderColor: colors.divider,

@@ -121,7 +121,7 @@ export const sizes = {
   watermark: 132,
   dialogMaxWidth: 400,
   /** Below this window width, in points at the standard text size, rows stack. */
-  compactWidth: 360,
+  compactWidth: 375,
 } as const;
 
 export const opacities = { pressed: 0.65, disabled: 0.4 } as const;

@@ -30,6 +30,6 @@ export function IndicativeNote(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center', marginVertical: -spacing.md },
+  link: { justifyContent: 'center', marginVertical: -spacing.md, paddingVertical: spacing.md },
   underline: { textDecorationLine: 'underline' },
 });

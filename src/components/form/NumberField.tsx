@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { StyleProp, TextStyle } from 'react-native';
 
@@ -18,7 +18,7 @@ type InputProps<Input extends FieldValues, Output> = TextFieldProps<Input, Outpu
   quantity: Quantity;
   isUnitHidden?: boolean;
   placeholder?: string;
-  trailing?: ReactNode;
+
   style?: StyleProp<TextStyle>;
   onChangeText?(text: string): void;
 };

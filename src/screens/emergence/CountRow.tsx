@@ -75,7 +75,7 @@ export const CountRow = memo(function CountRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={isCompact ? styles.compactRow : styles.row}>
       <View style={styles.line}>
         <AppText variant="captionStrong" color="caption" aria-hidden style={styles.number}>
           {index + 1}
@@ -115,7 +115,7 @@ export const CountRow = memo(function CountRow({
         />
       </View>
       {isCompact && (
-        <View style={[styles.line, styles.secondLine]}>
+        <View style={styles.line}>
           <View style={styles.number} />
           <AppText variant="caption" color="caption" aria-hidden style={styles.plants}>
             {t('fields.rowLength')}
@@ -133,7 +133,12 @@ export const CountRow = memo(function CountRow({
 const styles = StyleSheet.create({
   row: { gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  secondLine: { marginBottom: spacing.sm },
+  compactRow: {
+    gap: spacing.sm,
+    paddingBottom: spacing.md,
+    borderBottomWidth: sizes.border,
+    borderBottomColor: colors.divider,
+  },
   header: { marginBottom: -spacing.sm },
   number: { minWidth: sizes.iconSmall, flexShrink: 0 },
   stepper: { flex: 1 },

@@ -96,7 +96,7 @@ export function EmergenceAdvice({
   standard,
   reference,
 }: Props & { reference: ReferenceSnapshot }): ReactElement | null {
-  const { t, translate } = useLocalizer();
+  const { translate } = useLocalizer();
   const { counts, rowSpacingCm } = useParsedValues(form).values;
   const verdict = calculateIfDefined(
     { ...standard, counts, rowSpacingCm },
@@ -107,7 +107,7 @@ export function EmergenceAdvice({
   return (
     <Notice
       tone={VERDICT_TONES[verdict]}
-      title={t(`emergence.verdictCaptions.${verdict}`)}
+
       message={translate(getAdvice(reference, standard, verdict))}
     />
   );

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -12,13 +12,50 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ValueRow } from '@/components/ValueRow';
 import { withProject, type ProjectProps } from '@/components/withProject';
+import { getProfitOutcome } from '@/domain/profit';
 import type { StepRecord } from '@/domain/records';
 import { isStale } from '@/domain/staleness';
 import { useLocalizer } from '@/i18n/context';
+import type { Localizer } from '@/i18n/localizer';
 import type { ScreenProps } from '@/navigation/routes';
 import { describeProject, listReportEntries, renderProjectReport } from '@/reports/projectReport';
 import { summarizeRecord } from '@/reports/recordSummary';
 import { useToday } from '@/store/context';
+
+function listKeyRows(localizer: Localizer, record: StepRecord): ComponentProps<typeof ValueRow>[] {
+  const { t, numbers, dates } = localizer;
+  const { headline } = summarizeRecord(localizer, record);
+
+  switch (record.step) {
+    case 'order':
+      return [
+        { label: t('order.toOrder'), value: headline },
+        { label: t('order.totalCost'), value: numbers.formatEuros(record.totalCost) },
+      ];
+    case 'sowing':
+      return [
+        { label: t('fields.sowingDate'), value: dates.formatDate(record.sowingDate) },
+        { label: t('sowing.seedRate'), value: headline },
+      ];
+    case 'emergence':
+      return [
+        {
+          label: t('emergence.stand'),
+          value: `${headline} · ${t(`emergence.verdicts.${record.verdict}`)}`,
+        },
+      ];
+    case 'profit': {
+      const outcome = getProfitOutcome(record.diffHa);
+      return [
+        {
+          label: t(`profit.outcomes.${outcome}`),
+          value: headline,
+          valueColor: outcome === 'loss' ? 'error' : 'text',
+        },
+      ];
+    }
+  }
+}
 
 function Export({ document, reference }: ProjectProps): ReactElement {
   const localizer = useLocalizer();
@@ -26,13 +63,6 @@ function Export({ document, reference }: ProjectProps): ReactElement {
   const today = useToday();
   const { project } = document;
   const description = describeProject(localizer, project, reference);
-
-  function renderResult(record: StepRecord): ReactElement {
-    const { headline, caption, tone } = summarizeRecord(localizer, record);
-    return (
-      <ValueRow label={caption} value={headline} valueColor={tone === 'error' ? 'error' : 'text'} />
-    );
-  }
 
   return (
     <Screen
@@ -66,7 +96,8 @@ function Export({ document, reference }: ProjectProps): ReactElement {
                 <Badge label={t('status.stale')} tone="warning" />
               )}
             </Row>
-            {record && renderResult(record)}
+            {record &&
+              listKeyRows(localizer, record).map((row) => <ValueRow key={row.label} {...row} />)}
           </Fragment>
         ))}
       </Card>

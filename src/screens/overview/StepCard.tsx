@@ -13,6 +13,7 @@ import { spacing } from '@/constants/theme';
 import { findLatestRecord, type ProjectDocument } from '@/domain/project';
 import type { Step } from '@/domain/records';
 import { getStepStatus } from '@/domain/staleness';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useLocalizer } from '@/i18n/context';
 import { STEP_ROUTES, useAppNavigation } from '@/navigation/routes';
 import { summarizeRecord } from '@/reports/recordSummary';
@@ -24,6 +25,7 @@ export function StepCard({ document, step }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const navigation = useAppNavigation();
+  const isCompact = useIsCompact();
   const record = findLatestRecord(document, step);
   const summary = record && summarizeRecord(localizer, record);
   const staleness = record && describeStaleness(localizer, document, record);
@@ -60,7 +62,7 @@ export function StepCard({ document, step }: Props): ReactElement {
           </AppText>
         )}
       </View>
-      <Icon name="chevron-forward" color="caption" />
+      {!isCompact && <Icon name="chevron-forward" color="caption" />}
     </Touchable>
   );
 }

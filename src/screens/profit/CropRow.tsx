@@ -42,7 +42,7 @@ function SignButton({ form, name, label }: FieldProps & { label: string }): Reac
       style={styles.signButton}
     >
       <AppText variant="heading" color="brand" align="center">
-        ±
+        + / −
       </AppText>
     </Touchable>
   );
@@ -83,12 +83,10 @@ export function CropRow({ form, field, quantity, isOptional }: Props): ReactElem
           label={label}
           placeholder={isOptional ? '0' : undefined}
           onChangeText={quantity === 'pricePerT' ? (text) => copyPrice(crop, text) : undefined}
-          trailing={
-            quantity === 'otherCost' && (
-              <SignButton form={form} name={name} label={`${label}, ${t('profit.toggleSign')}`} />
-            )
-          }
         />
+        {quantity === 'otherCost' && (
+          <SignButton form={form} name={name} label={`${label}, ${t('profit.toggleSign')}`} />
+        )}
         {quantity === 'yieldTHa' && numbers.usesQuintals && <QuintalHint form={form} name={name} />}
       </>
     );
@@ -98,7 +96,7 @@ export function CropRow({ form, field, quantity, isOptional }: Props): ReactElem
     <View style={styles.row}>
       <TableRow
         label={
-          <View aria-hidden style={isCompact && styles.inlineLabel}>
+          <View aria-hidden style={isCompact ? styles.inlineLabel : styles.label}>
             <AppText variant="label" color="label">
               {fieldLabel}
             </AppText>
@@ -119,12 +117,12 @@ export function CropRow({ form, field, quantity, isOptional }: Props): ReactElem
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs },
+  label: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   inlineLabel: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   signButton: {
-    alignSelf: 'stretch',
+    marginTop: spacing.xxs,
     justifyContent: 'center',
-    borderTopRightRadius: radii.input - sizes.border,
-    borderBottomRightRadius: radii.input - sizes.border,
+    borderRadius: radii.input,
     backgroundColor: colors.iconTile,
   },
 });

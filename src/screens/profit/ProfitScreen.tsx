@@ -35,17 +35,22 @@ function Profit({ route, document, reference }: Props): ReactElement {
     route.params.mode ?? findLatestRecord(document, 'profit')?.mode ?? 'forecast',
   );
   const [savedMode, setSavedMode] = useState<ProfitMode | null>(null);
-  const isHarvestStartedRef = useRef(findLatestBalance(document, 'harvest') !== undefined);
+  const uneditedHarvestRef = useRef(JSON.stringify(getInitialValues('harvest')));
   const otherMode = mode === 'forecast' ? 'harvest' : 'forecast';
   const form = forms[mode];
 
+  /** Until a harvest balance is edited or saved, it starts from the forecast as it is now typed. */
+  function copyForecastToHarvest(): void {
+    const isEdited = JSON.stringify(forms.harvest.getValues()) !== uneditedHarvestRef.current;
+    if (isEdited || findLatestBalance(document, 'harvest')) return;
+
+    forms.harvest.reset(forms.forecast.getValues());
+    uneditedHarvestRef.current = JSON.stringify(forms.harvest.getValues());
+    void forms.harvest.trigger();
+  }
+
   function selectMode(selectedMode: ProfitMode): void {
-    // A first harvest balance starts from the forecast as it is typed at that moment.
-    if (selectedMode === 'harvest' && !isHarvestStartedRef.current) {
-      isHarvestStartedRef.current = true;
-      forms.harvest.reset(forms.forecast.getValues());
-      void forms.harvest.trigger();
-    }
+    if (selectedMode === 'harvest') copyForecastToHarvest();
     setSavedMode(null);
     setMode(selectedMode);
   }

@@ -24,6 +24,6 @@ export function TableRow({ label, left, right }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { gap: spacing.xs },
   cells: { flexDirection: 'row', gap: spacing.sm },
-  labelCell: { flex: 0.85, justifyContent: 'center' },
+  labelCell: { flex: 0.85 },
   cell: { flex: 1, gap: spacing.xxs },
 });

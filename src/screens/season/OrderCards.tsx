@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Row } from '@/components/Row';
 import { colors } from '@/constants/theme';
+import { calculateExactUnits } from '@/domain/order';
 import type { SeasonOrder, SeasonOrderGroup } from '@/domain/seasonSummary';
 import { useLocalizer } from '@/i18n/context';
 import { useAppNavigation } from '@/navigation/routes';
@@ -33,7 +34,10 @@ export function OrderGroupCard({ group }: { group: SeasonOrderGroup }): ReactEle
             key={project.id}
             name={project.name}
             caption={`${numbers.formatQuantity(project.areaHa, 'hectares')} · ${numbers.formatQuantity(targetSeedsM2, 'seedsM2')}`}
-            value={formatExactUnits(localizer, seedsNeeded, seedsPerUnit)}
+            value={t('order.unitCount', {
+              count: calculateExactUnits(seedsNeeded, seedsPerUnit),
+              amount: formatExactUnits(localizer, seedsNeeded, seedsPerUnit),
+            })}
             onPress={() => navigation.navigate('Order', { projectId: project.id })}
           />
         )}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
 import { sizes, spacing, type ColorName } from '@/constants/theme';
 
@@ -23,14 +24,17 @@ export function ProjectLink({ name, caption, value, valueColor, onPress }: Props
       style={styles.link}
     >
       <View style={styles.text}>
-        <AppText>{name}</AppText>
+        <Row>
+          <AppText>{name}</AppText>
+          <AppText variant="bodyStrong" color={valueColor}>
+            {value}
+          </AppText>
+        </Row>
         <AppText variant="caption" color="caption">
           {caption}
         </AppText>
       </View>
-      <AppText variant="bodyStrong" color={valueColor} align="right">
-        {value}
-      </AppText>
+
       <Icon name="chevron-forward" color="caption" size={sizes.iconSmall} />
     </Touchable>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { AppText } from '@/components/AppText';
@@ -12,13 +12,13 @@ import { Notice } from '@/components/Notice';
 import { OptionCards } from '@/components/OptionCards';
 import { Row } from '@/components/Row';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { TextButton } from '@/components/TextButton';
 import { ValueRow } from '@/components/ValueRow';
 import { calculateTestDistance, getHectareDenominator, TEST_AREAS_M2 } from '@/domain/drill';
 import { calculateCalibrationTarget, type SowingInputs } from '@/domain/recordFactories';
 import { useLocalizer } from '@/i18n/context';
 import { describeCalibration } from '@/reports/resultText';
 
+import { CalibrationSteps } from './CalibrationSteps';
 import type { SowingForm } from './schema';
 
 const TEST_METHODS = ['distance', 'area'] as const;
@@ -97,7 +97,7 @@ export function CalibrationCard({ form }: Props): ReactElement {
     name: ['test.method', 'test.areaM2'],
     exact: true,
   });
-  const [areStepsShown, setAreStepsShown] = useState(false);
+
   const widthField = (
     <NumberField form={form} name="widthM" quantity="widthM" label={t('fields.width')} />
   );
@@ -136,12 +136,7 @@ export function CalibrationCard({ form }: Props): ReactElement {
         </>
       )}
       <CalibrationTarget form={form} />
-      <TextButton
-        icon={areStepsShown ? 'chevron-up' : 'chevron-down'}
-        label={t('calibration.stepsTitle')}
-        onPress={() => setAreStepsShown(!areStepsShown)}
-      />
-      {areStepsShown && <Notice tone="neutral" message={t(`calibration.steps.${method}`)} />}
+      <CalibrationSteps method={method} />
       <Divider />
       <FieldPair>
         <NumberField
