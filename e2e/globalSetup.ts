@@ -1,6 +1,6 @@
+import { APP_PORT, E2E_DATABASE_URL, FAKE_API_PORT } from './environment';
 import { dropDatabase } from '../dev/database';
 import { startFakeApi } from '../dev/servers/fakeApi';
-import { APP_PORT, E2E_DATABASE_URL, FAKE_API_PORT } from './environment';
 
 /** Metro builds the bundle at its first request, which would exceed a test's timeout. */
 async function buildBundle(): Promise<void> {

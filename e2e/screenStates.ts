@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { serializeBackup } from '@/storage/backupFile';
 
-import { createLargeFarm } from '../dev/sampleProjects';
 import { getFakeApiUrl, type AppDriver } from './appDriver';
+import { createLargeFarm } from '../dev/sampleProjects';
 
 type OpenState = (app: AppDriver) => Promise<void>;
 type Scenario = Record<string, string>;

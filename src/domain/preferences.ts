@@ -17,13 +17,13 @@ export const DEFAULT_PREFERENCES: Preferences = {
 /** Keeps the inputs of `record` that the next project will probably share. */
 export function applyRecordToPreferences(
   preferences: Preferences,
-  record: StepRecord,
+  record: StepRecord | undefined,
 ): Preferences {
-  if (record.step === 'sowing') {
+  if (record?.step === 'sowing') {
     const { widthM, testDistanceM, testAreaM2 } = record;
     return { ...preferences, drill: { widthM, testDistanceM, testAreaM2 } };
   }
-  if (record.step === 'order') {
+  if (record?.step === 'order') {
     const { seedsPerUnit, unitPrice, inputSnapshot } = record;
     const quoteByVarietyId = {
       ...preferences.quoteByVarietyId,

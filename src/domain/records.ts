@@ -1,8 +1,8 @@
-import type { CalendarDate } from './calendarDate';
+import { getMonthDay, type CalendarDate } from './calendarDate';
 import type { PlantCount, PlantRange, Verdict } from './emergence';
 import type { LocalizedText } from './language';
 import type { CropPair, ProfitMode, ProfitResult } from './profit';
-import type { Band, SowingWindow } from './sowingBand';
+import { isInWindow, type Band, type SowingWindow } from './sowingBand';
 
 export const STEPS = ['order', 'sowing', 'emergence', 'profit'] as const;
 export type Step = (typeof STEPS)[number];
@@ -91,3 +91,7 @@ export type ProfitBalance = RecordBase &
 
 export type StepRecord = OrderPlan | SowingSetup | EmergenceCheck | ProfitBalance;
 export type RecordOf<S extends Step> = Extract<StepRecord, { step: S }>;
+
+export function isSownInWindow({ sowingDate, inputSnapshot }: SowingSetup): boolean {
+  return isInWindow(getMonthDay(sowingDate), inputSnapshot.standard);
+}

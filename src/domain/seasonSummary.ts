@@ -5,7 +5,13 @@ import {
   sumOrderGroup,
   type AggregatedOrder,
 } from './orderAggregation';
-import { findLatestBalance, findLatestRecord, type Project, type ProjectDocument } from './project';
+import {
+  findLatestBalance,
+  findLatestRecord,
+  sortDocuments,
+  type Project,
+  type ProjectDocument,
+} from './project';
 import type { OrderPlan, ProfitBalance } from './records';
 import { findCurrentRecord, isStale } from './staleness';
 
@@ -40,11 +46,11 @@ export function listHarvestYears(documents: readonly ProjectDocument[]): number[
   return [...years].sort((left, right) => right - left);
 }
 
-export function filterByHarvestYear(
+export function listSeasonDocuments(
   documents: readonly ProjectDocument[],
   harvestYear: number,
 ): ProjectDocument[] {
-  return documents.filter(({ project }) => project.harvestYear === harvestYear);
+  return sortDocuments(documents.filter(({ project }) => project.harvestYear === harvestYear));
 }
 
 export function sumAreaHa(items: readonly { project: Project }[]): number {

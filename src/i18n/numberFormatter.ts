@@ -47,6 +47,10 @@ function getSign(value: number, isSigned = false): string {
 export function createNumberFormatter(language: Language, t: TFunction): NumberFormatter {
   const decimalSeparator = language === 'en' ? '.' : ',';
   const usesQuintals = language !== 'en';
+  // Looked up once: a call to `t` takes longer than formatting a number.
+  const unitLabels = t('units', { returnObjects: true });
+  const euroPattern = t('formats.euros', { amount: '#' });
+  const percentPattern = t('formats.percent', { amount: '#' });
   // Constructing an Intl.NumberFormat takes far longer than using one.
   const formatByKey = new Map<string, Intl.NumberFormat>();
 
@@ -73,7 +77,7 @@ export function createNumberFormatter(language: Language, t: TFunction): NumberF
   }
 
   function formatQuantity(value: OptionalNumber, unit: Unit, options?: Options): string {
-    return formatValue(value, options, (digits) => digits + NO_BREAK_SPACE + t(`units.${unit}`));
+    return formatValue(value, options, (digits) => digits + NO_BREAK_SPACE + unitLabels[unit]);
   }
 
   function formatQuintals(tonnesPerHa: number, options?: Options): string {
@@ -98,11 +102,11 @@ export function createNumberFormatter(language: Language, t: TFunction): NumberF
     formatEuros(value, { decimals = CENT_DECIMALS, isSigned } = {}) {
       const isWhole = Number.isInteger(roundDecimal(value ?? 0, decimals));
       const options = { decimals, isSigned, minDecimals: isWhole ? 0 : CENT_DECIMALS };
-      return formatValue(value, options, (amount) => t('formats.euros', { amount }));
+      return formatValue(value, options, (amount) => euroPattern.replace('#', amount));
     },
 
     formatPercent: (value, options) =>
-      formatValue(value, options, (amount) => t('formats.percent', { amount })),
+      formatValue(value, options, (amount) => percentPattern.replace('#', amount)),
 
     formatYield(tonnesPerHa, options) {
       const tonnes = formatQuantity(tonnesPerHa, 'tonnesHa', options);

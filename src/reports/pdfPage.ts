@@ -28,8 +28,7 @@ const STYLE_SHEET: Markup = {
     td { vertical-align: top; overflow-wrap: anywhere; }
     .number { padding-left: 12pt; white-space: nowrap; }
     .total td { font-weight: bold; border-bottom: none; }
-    .caption, footer { margin-top: 4pt; font-size: 8pt; color: ${colors.caption}; }
-    footer { margin-top: 14pt; }
+    .caption { margin-top: 4pt; font-size: 8pt; color: ${colors.caption}; }
     .note { margin-top: 6pt; padding: 6pt 9pt; border-radius: 5pt; }
     .note.success { background: ${colors.successFill}; color: ${colors.success}; }
     .note.warning { background: ${colors.warningFill}; color: ${colors.warning}; }
@@ -64,8 +63,8 @@ export function renderPdfPage({ t, dates, language }: Localizer, page: Page): st
           <h1>${page.title}</h1>
           <p>${page.subtitle}</p>
         </header>
+        <p class="caption">${t('export.disclaimer', { version: page.referenceVersion })}</p>
         ${page.body}
-        <footer>${t('export.disclaimer', { version: page.referenceVersion })}</footer>
       </body>
     </html>`.source;
 }

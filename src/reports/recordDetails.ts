@@ -3,16 +3,16 @@ import { getHectareDenominator } from '@/domain/drill';
 import { calculateEstablishmentPct } from '@/domain/emergence';
 import { calculateCostPerHa } from '@/domain/order';
 import { calculateBreakEvenYieldDelta, type CropInput } from '@/domain/profit';
-import type {
-  EmergenceCheck,
-  OrderPlan,
-  ProfitBalance,
-  SowingSetup,
-  StepRecord,
+import {
+  isSownInWindow,
+  type EmergenceCheck,
+  type OrderPlan,
+  type ProfitBalance,
+  type SowingSetup,
+  type StepRecord,
 } from '@/domain/records';
 import type { Localizer } from '@/i18n/localizer';
 
-import { describeSowingWindow } from './recordSummary';
 import {
   describeCalibration,
   describeUnits,
@@ -29,13 +29,20 @@ function createSection(title: string, rows: readonly (DetailRow | false)[]): Det
   return { title, rows: rows.filter((row) => row !== false) };
 }
 
+function describeBand(
+  { t, dates }: Localizer,
+  { inputSnapshot: { standard } }: StepRecord,
+): string {
+  return `${t(`bands.${standard.band}`)} (${dates.formatWindow(standard)})`;
+}
+
 function listOrderSections(localizer: Localizer, order: OrderPlan): DetailSection[] {
-  const { t, numbers, dates } = localizer;
-  const { areaHa, standard } = order.inputSnapshot;
+  const { t, numbers } = localizer;
+  const { areaHa } = order.inputSnapshot;
   return [
     createSection(t('record.inputs'), [
       [t('fields.area'), numbers.formatQuantity(areaHa, 'hectares')],
-      [t('sowing.window'), `${t(`bands.${order.band}`)} (${dates.formatWindow(standard)})`],
+      [t('sowing.window'), describeBand(localizer, order)],
       [t('fields.density'), numbers.formatQuantity(order.targetSeedsM2, 'seedsM2')],
       [t('fields.margin'), numbers.formatPercent(order.marginPct)],
       [t('fields.unitPrice'), numbers.formatEuros(order.unitPrice)],
@@ -72,7 +79,10 @@ function listSowingSections(localizer: Localizer, sowing: SowingSetup): DetailSe
       currentSetting !== null && [t('fields.currentSetting'), numbers.formatNumber(currentSetting)],
     ]),
     createSection(t('record.results'), [
-      [t('sowing.window'), describeSowingWindow(localizer, sowing)],
+      [
+        t('sowing.window'),
+        isSownInWindow(sowing) ? describeBand(localizer, sowing) : t('sowing.outsideWindow'),
+      ],
       [
         t('sowing.seedRate'),
         numbers.formatQuantity(sowing.targetKgHa, 'kilogramsHa', { decimals: 1 }),
@@ -99,7 +109,7 @@ function listEmergenceSections(localizer: Localizer, check: EmergenceCheck): Det
     createSection(t('record.inputs'), [
       [t('fields.countDate'), dates.formatDate(check.countDate)],
       [t('fields.rowSpacing'), numbers.formatQuantity(check.rowSpacingCm, 'centimetres')],
-      [t('sowing.window'), t(`bands.${check.band}`)],
+      [t('sowing.window'), describeBand(localizer, check)],
       sownSeedsM2 !== null && [
         t('emergence.sownDensity'),
         numbers.formatQuantity(sownSeedsM2, 'seedsM2'),

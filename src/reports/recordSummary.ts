@@ -1,9 +1,7 @@
 import type { Tone } from '@/constants/theme';
-import { getMonthDay } from '@/domain/calendarDate';
 import type { Verdict } from '@/domain/emergence';
 import { getProfitOutcome, type ProfitOutcome } from '@/domain/profit';
-import type { SowingSetup, StepRecord } from '@/domain/records';
-import { isInWindow } from '@/domain/sowingBand';
+import { isSownInWindow, type StepRecord } from '@/domain/records';
 import type { Localizer } from '@/i18n/localizer';
 
 import { describeUnits, formatDifference, formatPlantsM2 } from './resultText';
@@ -35,7 +33,7 @@ export function summarizeRecord(localizer: Localizer, record: StepRecord): Recor
     case 'sowing':
       return {
         headline: numbers.formatQuantity(record.targetKgHa, 'kilogramsHa', { decimals: 1 }),
-        caption: `${dates.formatDate(record.sowingDate, 'dayMonth')} · ${describeSowingWindow(localizer, record)}`,
+        caption: `${dates.formatDate(record.sowingDate, 'dayMonth')} · ${t(isSownInWindow(record) ? `sowing.windows.${record.band}` : 'sowing.outsideWindow')}`,
         tone: 'neutral',
       };
     case 'emergence':
@@ -53,10 +51,4 @@ export function summarizeRecord(localizer: Localizer, record: StepRecord): Recor
       };
     }
   }
-}
-
-export function describeSowingWindow({ t }: Localizer, record: SowingSetup): string {
-  return isInWindow(getMonthDay(record.sowingDate), record.inputSnapshot.standard)
-    ? t(`sowing.windows.${record.band}`)
-    : t('sowing.outsideWindow');
 }

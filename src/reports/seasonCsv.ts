@@ -1,9 +1,16 @@
 import Papa from 'papaparse';
 
 import { getVarietyName } from '@/domain/catalog';
-import { roundDecimal } from '@/domain/decimal';
-import type { ProjectDocument } from '@/domain/project';
-import { STEPS } from '@/domain/records';
+import { roundDecimal, roundToCent } from '@/domain/decimal';
+import type { Project, ProjectDocument } from '@/domain/project';
+import {
+  STEPS,
+  type EmergenceCheck,
+  type OrderPlan,
+  type ProfitBalance,
+  type SowingSetup,
+  type Step,
+} from '@/domain/records';
 import { findSeasonBalance } from '@/domain/seasonSummary';
 import { findCurrentRecord, getStepStatus, isStale } from '@/domain/staleness';
 import type { Localizer } from '@/i18n/localizer';
@@ -17,52 +24,73 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // Text that a spreadsheet would evaluate as a formula, or convert to a number or a date.
 const CONVERTIBLE_TEXT = /^[=+\-@\t\r]|^[\d\s.,:/%eE-]*\d[\s%]*$/;
 
-type Cell = string | number | null | undefined;
+type Cell = string | number | undefined;
 
-function listCells(
-  localizer: Localizer,
-  document: ProjectDocument,
-): [header: string, cell: Cell][] {
-  const { t, translate } = localizer;
-  const { project } = document;
-  const order = findCurrentRecord(document, 'order');
-  const sowing = findCurrentRecord(document, 'sowing');
-  const check = findCurrentRecord(document, 'emergence');
-  const seasonBalance = findSeasonBalance(document);
-  const isBalanceStale = seasonBalance !== undefined && isStale(document, seasonBalance);
-  const balance = isBalanceStale ? undefined : seasonBalance;
-  const staleSteps = STEPS.filter((step) =>
-    step === 'profit' ? isBalanceStale : getStepStatus(document, step) === 'stale',
-  );
+/** A project with its current results. A stale result is `undefined`. */
+type ProjectResults = {
+  project: Project;
+  order?: OrderPlan;
+  sowing?: SowingSetup;
+  check?: EmergenceCheck;
+  balance?: ProfitBalance;
+  staleSteps: Step[];
+};
+
+type Column = [header: string, getCell: (results: ProjectResults) => Cell];
+
+function collectResults(document: ProjectDocument): ProjectResults {
+  const balance = findSeasonBalance(document);
+  const isBalanceStale = balance !== undefined && isStale(document, balance);
+  return {
+    project: document.project,
+    order: findCurrentRecord(document, 'order'),
+    sowing: findCurrentRecord(document, 'sowing'),
+    check: findCurrentRecord(document, 'emergence'),
+    balance: isBalanceStale ? undefined : balance,
+    staleSteps: STEPS.filter((step) =>
+      step === 'profit' ? isBalanceStale : getStepStatus(document, step) === 'stale',
+    ),
+  };
+}
+
+function roundPlantsM2({ plantsM2, inputSnapshot }: EmergenceCheck): number {
+  return roundDecimal(plantsM2, getPlantsM2Options(plantsM2, inputSnapshot.standard).decimals);
+}
+
+function listColumns({ t, translate }: Localizer): Column[] {
   const addUnit = (label: string, unit: Unit): string => `${label} (${t(`units.${unit}`)})`;
-
   return [
-    [t('project.plot'), escapeText(project.name)],
-    [t('fields.harvestYear'), project.harvestYear],
-    [t('fields.region'), escapeText(project.referenceSnapshot.regionName)],
-    [t('fields.variety'), escapeText(translate(getVarietyName(project.referenceSnapshot)))],
-    [addUnit(t('fields.area'), 'hectares'), project.areaHa],
-    [addUnit(t('fields.density'), 'seedsM2'), order?.targetSeedsM2],
-    [t('order.seedsNeeded'), order?.seedsNeeded],
-    [addUnit(t('fields.unitSize'), 'seeds'), order?.seedsPerUnit],
-    [t('season.units'), order?.unitsToOrder],
-    [addUnit(t('fields.unitPrice'), 'euros'), order?.unitPrice],
-    [addUnit(t('order.totalCost'), 'euros'), order?.totalCost],
-    [t('fields.sowingDate'), sowing?.sowingDate],
-    [addUnit(t('sowing.seedRate'), 'kilogramsHa'), sowing?.targetKgHa],
+    [t('project.plot'), ({ project }) => escapeText(project.name)],
+    [t('fields.harvestYear'), ({ project }) => project.harvestYear],
+    [t('fields.region'), ({ project }) => escapeText(project.referenceSnapshot.regionName)],
     [
-      addUnit(t('emergence.stand'), 'plantsM2'),
-      check &&
-        roundDecimal(
-          check.plantsM2,
-          getPlantsM2Options(check.plantsM2, check.inputSnapshot.standard).decimals,
-        ),
+      t('fields.variety'),
+      ({ project }) => escapeText(translate(getVarietyName(project.referenceSnapshot))),
     ],
-    [t('emergence.verdict'), check && t(`emergence.verdicts.${check.verdict}`)],
-    [t('steps.profit'), balance && t(`profit.modes.${balance.mode}`)],
-    [addUnit(t('season.profitTitle'), 'eurosHa'), balance && roundDecimal(balance.diffHa, 2)],
-    [addUnit(t('season.profitTitle'), 'euros'), balance && roundDecimal(balance.diffFarm, 2)],
-    [t('status.stale'), staleSteps.map((step) => t(`steps.${step}`)).join(', ')],
+    [addUnit(t('fields.area'), 'hectares'), ({ project }) => project.areaHa],
+    [addUnit(t('fields.density'), 'seedsM2'), ({ order }) => order?.targetSeedsM2],
+    [t('order.seedsNeeded'), ({ order }) => order?.seedsNeeded],
+    [addUnit(t('fields.unitSize'), 'seeds'), ({ order }) => order?.seedsPerUnit],
+    [t('season.units'), ({ order }) => order?.unitsToOrder],
+    [addUnit(t('fields.unitPrice'), 'euros'), ({ order }) => order?.unitPrice],
+    [addUnit(t('order.totalCost'), 'euros'), ({ order }) => order?.totalCost],
+    [t('fields.sowingDate'), ({ sowing }) => sowing?.sowingDate],
+    [addUnit(t('sowing.seedRate'), 'kilogramsHa'), ({ sowing }) => sowing?.targetKgHa],
+    [addUnit(t('emergence.stand'), 'plantsM2'), ({ check }) => check && roundPlantsM2(check)],
+    [t('emergence.verdict'), ({ check }) => check && t(`emergence.verdicts.${check.verdict}`)],
+    [t('steps.profit'), ({ balance }) => balance && t(`profit.modes.${balance.mode}`)],
+    [
+      addUnit(t('season.profitTitle'), 'eurosHa'),
+      ({ balance }) => balance && roundToCent(balance.diffHa),
+    ],
+    [
+      addUnit(t('season.profitTitle'), 'euros'),
+      ({ balance }) => balance && roundToCent(balance.diffFarm),
+    ],
+    [
+      t('status.stale'),
+      ({ staleSteps }) => staleSteps.map((step) => t(`steps.${step}`)).join(', '),
+    ],
   ];
 }
 
@@ -76,12 +104,14 @@ export function renderSeasonCsv(
   documents: readonly ProjectDocument[],
 ): string {
   const { numbers } = localizer;
-  const rows = documents.map((document) => listCells(localizer, document));
+  const columns = listColumns(localizer);
+  const formatCell = (cell: Cell): string =>
+    typeof cell === 'string' ? cell : numbers.formatInput(cell);
   const table = {
-    fields: rows[0]?.map(([header]) => header) ?? [],
-    data: rows.map((row) =>
-      row.map(([, cell]) => (typeof cell === 'string' ? cell : numbers.formatInput(cell))),
-    ),
+    fields: columns.map(([header]) => header),
+    data: documents
+      .map(collectResults)
+      .map((results) => columns.map(([, getCell]) => formatCell(getCell(results)))),
   };
   const delimiter = numbers.decimalSeparator === ',' ? ';' : ',';
   return BYTE_ORDER_MARK + Papa.unparse(table, { delimiter });

@@ -163,14 +163,11 @@ function hasConsistentIds(document: ProjectDocument): boolean {
   );
 }
 
-// Compiled, because every project is validated at launch.
-export const projectDocumentSchema: z.ZodType<ProjectDocument> = z.compile(
-  z
-    .object({
-      project,
-      records: z.array(
-        z.discriminatedUnion('step', [orderPlan, sowingSetup, emergenceCheck, profitBalance]),
-      ),
-    })
-    .refine(hasConsistentIds),
-);
+export const projectDocumentSchema: z.ZodType<ProjectDocument> = z
+  .object({
+    project,
+    records: z.array(
+      z.discriminatedUnion('step', [orderPlan, sowingSetup, emergenceCheck, profitBalance]),
+    ),
+  })
+  .refine(hasConsistentIds);

@@ -1,8 +1,9 @@
-import { createContext, use } from 'react';
+import { createContext, use, useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import { toCalendarDate, type CalendarDate } from '@/domain/calendarDate';
 import type { Catalog } from '@/domain/catalog';
+import type { ProjectDocument } from '@/domain/project';
 import type { Services } from '@/services/types';
 
 import type { PreferencesState } from './preferencesStore';
@@ -38,6 +39,11 @@ export function useReferenceStore<Slice>(selector: (state: ReferenceState) => Sl
 
 export function usePreferencesStore<Slice>(selector: (state: PreferencesState) => Slice): Slice {
   return useStore(useStores().preferences, selector);
+}
+
+/** Lags behind a save, so that the tabs, which total every project, render after the screen on top. */
+export function useDeferredDocuments(): ProjectDocument[] {
+  return useDeferredValue(useProjectStore((state) => state.documents));
 }
 
 export function useCatalog(): Catalog {

@@ -5,7 +5,7 @@ import {
   writeDraft,
   type EmergenceDraft,
 } from '@/storage/draftRepository';
-import { createKeyedQueue } from '@/storage/keyedQueue';
+import { createTaskQueue } from '@/storage/taskQueue';
 
 export type { EmergenceDraft };
 
@@ -18,7 +18,7 @@ export type DraftStore = {
 };
 
 export function createDraftStore({ storage }: Services): DraftStore {
-  const enqueue = createKeyedQueue();
+  const enqueue = createTaskQueue();
   let draftByProjectId = new Map<string, EmergenceDraft>();
 
   return {
@@ -29,13 +29,13 @@ export function createDraftStore({ storage }: Services): DraftStore {
     find: (projectId) => draftByProjectId.get(projectId),
 
     save: (projectId, draft) =>
-      enqueue(projectId, async () => {
+      enqueue(async () => {
         await writeDraft(storage, projectId, draft);
         draftByProjectId.set(projectId, draft);
       }),
 
     remove: (projectId) =>
-      enqueue(projectId, async () => {
+      enqueue(async () => {
         await removeDraft(storage, projectId);
         draftByProjectId.delete(projectId);
       }),

@@ -2,9 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { DEFAULT_PREFERENCES, type Preferences } from '@/domain/preferences';
 import type { Services } from '@/services/types';
-import { createKeyedQueue } from '@/storage/keyedQueue';
-import { PREFERENCES_KEY } from '@/storage/keys';
 import { readPreferences, writePreferences } from '@/storage/preferencesRepository';
+import { createTaskQueue } from '@/storage/taskQueue';
 
 export type PreferencesState = {
   preferences: Preferences;
@@ -13,7 +12,7 @@ export type PreferencesState = {
 };
 
 export function createPreferencesStore({ storage }: Services): StoreApi<PreferencesState> {
-  const enqueue = createKeyedQueue();
+  const enqueue = createTaskQueue();
 
   return createStore<PreferencesState>((set, get) => ({
     preferences: DEFAULT_PREFERENCES,
@@ -23,7 +22,7 @@ export function createPreferencesStore({ storage }: Services): StoreApi<Preferen
     },
 
     update: (transform) =>
-      enqueue(PREFERENCES_KEY, async () => {
+      enqueue(async () => {
         const preferences = transform(get().preferences);
         if (preferences === get().preferences) return;
         await writePreferences(storage, preferences);

@@ -13,13 +13,13 @@ import type { RecordContext } from '@/domain/recordFactories';
 import type { StepRecord } from '@/domain/records';
 import { mergeDocuments, type RestorePlan } from '@/domain/restorePlan';
 import type { Services } from '@/services/types';
-import { createKeyedQueue } from '@/storage/keyedQueue';
 import {
   readProjects,
   removeProject,
   writeProject,
   type StoredProjects,
 } from '@/storage/projectRepository';
+import { createTaskQueue } from '@/storage/taskQueue';
 
 import type { DraftStore } from './draftStore';
 import type { PreferencesState } from './preferencesStore';
@@ -57,16 +57,10 @@ export function createProjectStore(
   { storage, getNow, createId }: Services,
   { reference, preferences, drafts }: Dependencies,
 ): StoreApi<ProjectState> {
-  // A task reads its document inside the queue, so that concurrent changes build on each other.
-  const enqueue = createKeyedQueue();
+  // A task reads its documents inside the queue, so that concurrent changes build on each other.
+  const enqueue = createTaskQueue();
 
   return createStore<ProjectState>((set, get) => {
-    function getDocument(projectId: string): ProjectDocument {
-      const document = findDocument(get(), projectId);
-      if (document === undefined) throw new Error(`No project has projectId=${projectId}`);
-      return document;
-    }
-
     function findSnapshot(settings: ProjectSettings): ReferenceSnapshot | null {
       return createReferenceSnapshot(reference.getState().catalog, settings);
     }
@@ -77,12 +71,22 @@ export function createProjectStore(
       return { project: { ...project, referenceSnapshot, updatedAt }, records };
     }
 
-    async function saveDocument(document: ProjectDocument): Promise<void> {
-      await writeProject(storage, document);
-      const documents = [...get().documents];
-      const index = documents.findIndex(({ project }) => project.id === document.project.id);
-      documents[index === -1 ? documents.length : index] = document;
-      set({ documents });
+    function updateDocument(
+      projectId: string,
+      transform: (document: ProjectDocument) => ProjectDocument,
+    ): Promise<ProjectDocument> {
+      return enqueue(async () => {
+        const documents = [...get().documents];
+        const index = documents.findIndex(({ project }) => project.id === projectId);
+        const storedDocument = documents[index];
+        if (storedDocument === undefined) throw new Error(`No project has projectId=${projectId}`);
+
+        const document = transform(storedDocument);
+        await writeProject(storage, document);
+        documents[index] = document;
+        set({ documents });
+        return document;
+      });
     }
 
     return {
@@ -93,65 +97,79 @@ export function createProjectStore(
         set(await readProjects(storage));
       },
 
-      async createProject(settings) {
-        const referenceSnapshot = findSnapshot(settings);
-        if (referenceSnapshot === null) {
-          throw new Error(
-            `varietyId=${settings.varietyId} has no standards in regionId=${settings.regionId}`,
-          );
-        }
-        const id = createId();
-        const createdAt = getNow().toISOString();
-        const project = { ...settings, id, referenceSnapshot, createdAt, updatedAt: createdAt };
-        await saveDocument({ project, records: [] });
-        return id;
-      },
-
-      updateProject: (projectId, settings) =>
-        enqueue(projectId, () => {
-          const { project, records } = getDocument(projectId);
-          return saveDocument(touchDocument({ project: { ...project, ...settings }, records }));
+      createProject: (settings) =>
+        enqueue(async () => {
+          const referenceSnapshot = findSnapshot(settings);
+          if (referenceSnapshot === null) {
+            throw new Error(
+              `varietyId=${settings.varietyId} has no standards in regionId=${settings.regionId}`,
+            );
+          }
+          const id = createId();
+          const createdAt = getNow().toISOString();
+          const project = { ...settings, id, referenceSnapshot, createdAt, updatedAt: createdAt };
+          const document = { project, records: [] };
+          await writeProject(storage, document);
+          set({ documents: [...get().documents, document] });
+          return id;
         }),
 
+      async updateProject(projectId, settings) {
+        await updateDocument(projectId, ({ project, records }) =>
+          touchDocument({ project: { ...project, ...settings }, records }),
+        );
+      },
+
       deleteProject: (projectId) =>
-        enqueue(projectId, async () => {
+        enqueue(async () => {
           // The draft goes first, so that an interruption leaves no draft without a project.
           await drafts.remove(projectId);
           await removeProject(storage, projectId);
           set({ documents: get().documents.filter(({ project }) => project.id !== projectId) });
         }),
 
-      addRecord: (projectId, createRecord) =>
-        enqueue(projectId, async () => {
-          const document = touchDocument(getDocument(projectId));
+      async addRecord(projectId, createRecord) {
+        const { records } = await updateDocument(projectId, (storedDocument) => {
+          const document = touchDocument(storedDocument);
           const { referenceSnapshot, updatedAt } = document.project;
-          const record = createRecord({
+          const context = {
             document,
             reference: referenceSnapshot,
             id: createId(),
             savedAt: updatedAt,
-          });
-          await saveDocument(appendRecord(document, record));
-          // The record is stored. Failing to keep a pre-filled value must not report it as lost.
-          await preferences
-            .getState()
-            .update((current) => applyRecordToPreferences(current, record))
-            .catch(() => undefined);
-        }),
-
-      deleteRecord: (projectId, recordId) =>
-        enqueue(projectId, () =>
-          saveDocument(touchDocument(removeRecord(getDocument(projectId), recordId))),
-        ),
-
-      async restore(plan) {
-        for (const backup of plan.documents) {
-          await enqueue(backup.project.id, () => {
-            const stored = findDocument(get(), backup.project.id);
-            return saveDocument(stored ? mergeDocuments(stored, backup) : backup);
-          });
-        }
+          };
+          return appendRecord(document, createRecord(context));
+        });
+        // The record is stored. Failing to keep a pre-filled value must not report it as lost.
+        await preferences
+          .getState()
+          .update((current) => applyRecordToPreferences(current, records.at(-1)))
+          .catch(() => undefined);
       },
+
+      async deleteRecord(projectId, recordId) {
+        await updateDocument(projectId, (document) =>
+          touchDocument(removeRecord(document, recordId)),
+        );
+      },
+
+      restore: (plan) =>
+        enqueue(async () => {
+          const documentById = new Map(
+            get().documents.map((document) => [document.project.id, document]),
+          );
+          try {
+            for (const backup of plan.documents) {
+              const stored = documentById.get(backup.project.id);
+              const document = stored ? mergeDocuments(stored, backup) : backup;
+              await writeProject(storage, document);
+              documentById.set(document.project.id, document);
+            }
+          } finally {
+            // One state change, because each one renders every list of projects again.
+            set({ documents: [...documentById.values()] });
+          }
+        }),
     };
   });
 }

@@ -1,9 +1,9 @@
 import { PROJECT_KEY_PREFIX } from '@/storage/keys';
 import { ProjectTooLargeError, readProjects, writeProject } from '@/storage/projectRepository';
 
+import appConfig from '../../app.json';
 import { createMemoryStorage } from '../../dev/memoryStorage';
 import { createLargeFarm, createStoredValues } from '../../dev/sampleProjects';
-import appConfig from '../../app.json';
 import { buildCompleteDocument, buildDocument } from '../support/builders';
 
 const DOCUMENT = buildCompleteDocument();

@@ -1,6 +1,6 @@
 // A model-based test: random operations run against storage that fails or is cut off at random
 // writes, and a plain model of ids and names says what must be there after a restart.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { ProjectDocument } from '@/domain/project';
 import { createRestorePlan } from '@/domain/restorePlan';

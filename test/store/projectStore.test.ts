@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { previewRestore, serializeBackup } from '@/store/backup';
 import { createStores, loadStores } from '@/store/stores';

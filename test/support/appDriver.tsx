@@ -7,8 +7,8 @@ import type { ProjectDocument } from '@/domain/project';
 import type { Services } from '@/services/types';
 import { readProjects } from '@/storage/projectRepository';
 
-import { createStoredValues } from '../../dev/sampleProjects';
 import { createFakeServices } from './fakeServices';
+import { createStoredValues } from '../../dev/sampleProjects';
 
 const CONTROL_ROLES = /^(button|radio|link|tab)$/;
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { LIMITS, type NumberLimits } from '@/domain/limits';
 import { PROFIT_MODES } from '@/domain/profit';

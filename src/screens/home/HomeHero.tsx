@@ -5,7 +5,7 @@ import type { ProjectDocument } from '@/domain/project';
 import { selectHarvestYear } from '@/domain/season';
 import {
   countSeasonUnits,
-  filterByHarvestYear,
+  listSeasonDocuments,
   listHarvestYears,
   sumAreaHa,
 } from '@/domain/seasonSummary';
@@ -17,7 +17,7 @@ type Props = { documents: readonly ProjectDocument[] };
 export const HomeHero = memo(function HomeHero({ documents }: Props): ReactElement {
   const { t, numbers } = useLocalizer();
   const harvestYear = selectHarvestYear(listHarvestYears(documents), useToday());
-  const seasonDocuments = filterByHarvestYear(documents, harvestYear);
+  const seasonDocuments = listSeasonDocuments(documents, harvestYear);
   const unitCount = countSeasonUnits(seasonDocuments);
 
   return (

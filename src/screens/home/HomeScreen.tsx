@@ -12,7 +12,7 @@ import { sortDocuments, type Project } from '@/domain/project';
 import { filterByQuery } from '@/domain/search';
 import { useLocalizer } from '@/i18n/context';
 import { useAppNavigation } from '@/navigation/routes';
-import { useProjectStore } from '@/store/context';
+import { useDeferredDocuments } from '@/store/context';
 
 import { EmptyHome } from './EmptyHome';
 import { HomeHero } from './HomeHero';
@@ -24,7 +24,7 @@ const MIN_PROJECTS_FOR_SEARCH = 10;
 export function HomeScreen(): ReactElement {
   const { t } = useLocalizer();
   const navigation = useAppNavigation();
-  const documents = useProjectStore((state) => state.documents);
+  const documents = useDeferredDocuments();
   const [query, setQuery] = useState('');
   const [projectToDelete, setProjectToDelete] = useState<Project | null>(null);
   const matches = useMemo(

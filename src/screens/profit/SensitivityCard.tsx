@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -17,7 +17,9 @@ import type { ProfitForm } from './schema';
 
 type GridProps = { matrix: SensitivityMatrix };
 
-function SensitivityGrid({ matrix: { yieldDeltas, rows } }: GridProps): ReactElement {
+const SensitivityGrid = memo(function SensitivityGrid({
+  matrix: { yieldDeltas, rows },
+}: GridProps): ReactElement {
   const localizer = useLocalizer();
   const { t, numbers } = localizer;
   const isCompact = useIsCompact();
@@ -88,7 +90,7 @@ function SensitivityGrid({ matrix: { yieldDeltas, rows } }: GridProps): ReactEle
       {rows.map(renderRow)}
     </View>
   );
-}
+});
 
 type Props = { form: ProfitForm };
 
@@ -96,10 +98,12 @@ export function SensitivityCard({ form }: Props): ReactElement {
   const { t } = useLocalizer();
   const { hybrid, line } = useParsedValues(form).values;
   const matrix = hybrid && line && calculateSensitivityMatrix({ hybrid, line });
+  // The grid renders after the typed field and the main result, which then fit in one frame.
+  const deferredMatrix = useDeferredValue(matrix);
 
   return (
     <Card icon="grid-outline" title={t('sensitivity.title')}>
-      {matrix && <SensitivityGrid matrix={matrix} />}
+      {matrix && <SensitivityGrid matrix={deferredMatrix ?? matrix} />}
       <AppText variant="caption" color="caption">
         {t(matrix ? 'sensitivity.caption' : 'sensitivity.empty')}
       </AppText>

@@ -9,7 +9,7 @@ import { Notice } from '@/components/Notice';
 import { PdfActions } from '@/components/PdfActions';
 import { Screen } from '@/components/Screen';
 import { ValueRow } from '@/components/ValueRow';
-import { summarizeSeasonOrder } from '@/domain/seasonSummary';
+import { listSeasonDocuments, summarizeSeasonOrder } from '@/domain/seasonSummary';
 import { useLocalizer } from '@/i18n/context';
 import type { ScreenProps } from '@/navigation/routes';
 import { createFileName } from '@/reports/fileName';
@@ -17,9 +17,7 @@ import { describeUnits } from '@/reports/resultText';
 import { renderSeasonCsv } from '@/reports/seasonCsv';
 import { renderSeasonReport } from '@/reports/seasonReport';
 import type { LocalFile } from '@/services/types';
-import { useCatalog, useServices, useToday } from '@/store/context';
-
-import { useSeasonDocuments } from './useSeasonDocuments';
+import { useCatalog, useProjectStore, useServices, useToday } from '@/store/context';
 
 export function SeasonExportScreen({ route }: ScreenProps<'SeasonExport'>): ReactElement {
   const localizer = useLocalizer();
@@ -28,7 +26,10 @@ export function SeasonExportScreen({ route }: ScreenProps<'SeasonExport'>): Reac
   const today = useToday();
   const referenceVersion = useCatalog().version;
   const { harvestYear } = route.params;
-  const documents = useSeasonDocuments(harvestYear);
+  const documents = listSeasonDocuments(
+    useProjectStore((state) => state.documents),
+    harvestYear,
+  );
   const order = summarizeSeasonOrder(documents);
   const units = describeUnits(localizer, order.unitsToOrder);
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,31 +10,34 @@ import { Screen } from '@/components/Screen';
 import { SelectSheet } from '@/components/SelectSheet';
 import { Touchable } from '@/components/Touchable';
 import { sizes, spacing } from '@/constants/theme';
+import type { ProjectDocument } from '@/domain/project';
 import { selectHarvestYear } from '@/domain/season';
 import {
   listHarvestYears,
+  listSeasonDocuments,
   summarizeSeasonOrder,
   summarizeSeasonProfit,
 } from '@/domain/seasonSummary';
 import { useLocalizer } from '@/i18n/context';
 import { useAppNavigation } from '@/navigation/routes';
-import { useProjectStore, useToday } from '@/store/context';
+import { useDeferredDocuments, useToday } from '@/store/context';
 
 import { ExcludedProjectsCard, OrderGroupCard } from './OrderCards';
 import { PagedList } from './PagedList';
 import { ProfitCard } from './ProfitCard';
-import { useSeasonDocuments } from './useSeasonDocuments';
 
-export function SeasonScreen(): ReactElement {
+type Props = { allDocuments: readonly ProjectDocument[] };
+
+const Season = memo(function Season({ allDocuments }: Props): ReactElement {
   const { t, numbers } = useLocalizer();
   const navigation = useAppNavigation();
   const today = useToday();
-  const harvestYears = listHarvestYears(useProjectStore((state) => state.documents));
+  const harvestYears = listHarvestYears(allDocuments);
   const [selectedYear, setSelectedYear] = useState<number | null>(null);
   const [isYearListOpen, setIsYearListOpen] = useState(false);
   const harvestYear =
     harvestYears.find((year) => year === selectedYear) ?? selectHarvestYear(harvestYears, today);
-  const documents = useSeasonDocuments(harvestYear);
+  const documents = listSeasonDocuments(allDocuments, harvestYear);
   const yearLabel = t('project.harvestOf', { year: harvestYear });
 
   if (documents.length === 0) {
@@ -106,6 +109,10 @@ export function SeasonScreen(): ReactElement {
       )}
     </Screen>
   );
+});
+
+export function SeasonScreen(): ReactElement {
+  return <Season allDocuments={useDeferredDocuments()} />;
 }
 
 const styles = StyleSheet.create({
