@@ -2,82 +2,25 @@ import { expect } from '@playwright/test';
 
 import { serializeBackup } from '@/storage/backupFile';
 
-import { getFakeApiUrl, type AppDriver } from './appDriver';
+import { getFakeApiUrl } from './appDriver';
+import {
+  COMPLETE,
+  createEmergenceState,
+  createExportState,
+  createExtremeState,
+  createLocationState,
+  createProfitState,
+  createRefreshState,
+  createRestoreState,
+  createSampleState,
+  EMPTY,
+  openNewProject,
+  ORDERED,
+  STALE,
+  WITHDRAWN,
+  type OpenState,
+} from './stateFactories';
 import { createLargeFarm } from '../dev/sampleProjects';
-
-type OpenState = (app: AppDriver) => Promise<void>;
-type Scenario = Record<string, string>;
-
-const COMPLETE = 'Long Meadow';
-const ORDERED = 'Mill Field';
-const STALE = 'North Slope';
-const EMPTY = 'Church Piece';
-const WITHDRAWN = 'Old Orchard';
-
-async function openNewProject(app: AppDriver, scenario: Scenario = {}): Promise<void> {
-  await app.open(scenario);
-  await app.press(app.t('home.create'));
-}
-
-function createLocationState(location: string): OpenState {
-  return async (app) => {
-    await openNewProject(app, { location });
-    await app.press(app.t('location.useMyLocation'));
-  };
-}
-
-function createEmergenceState(plants: string): OpenState {
-  return async (app) => {
-    await app.openSampleStep(COMPLETE, 'emergence');
-    await app.fill({
-      [`${app.t('emergence.countName', { number: 1 })}: ${app.t('fields.plants')}`]: plants,
-    });
-  };
-}
-
-function createProfitState(grainYield: string, seedCost: string): OpenState {
-  return async (app) => {
-    const getLabel = (field: 'grainT' | 'seedCost'): string =>
-      `${app.t('profit.hybrid')}: ${app.t(`fields.${field}`)}`;
-    await app.openSampleStep(COMPLETE, 'profit');
-    await app.fill({ [getLabel('grainT')]: grainYield, [getLabel('seedCost')]: seedCost });
-  };
-}
-
-function createExportState(scenario: Scenario): OpenState {
-  return async (app) => {
-    await app.openSampleProject(COMPLETE, scenario);
-    await app.press(app.t('export.title'), app.t('export.sendByMail'));
-  };
-}
-
-function createRefreshState(scenario: string): OpenState {
-  return async (app) => {
-    await app.open({ projects: 'sample', api: getFakeApiUrl(scenario) });
-    await app.press(app.t('tabs.settings'), app.t('reference.refresh'));
-  };
-}
-
-function createRestoreState(text: string): OpenState {
-  return async (app) => {
-    await app.open({ projects: 'sample' });
-    const fileChooser = app.page.waitForEvent('filechooser');
-    await app.press(app.t('tabs.settings'), app.t('backup.title'), app.t('restore.pick'));
-    await (
-      await fileChooser
-    ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
-  };
-}
-
-function createSampleState(
-  getControlNames: (t: AppDriver['t']) => string[],
-  scenario: Scenario = {},
-): OpenState {
-  return async (app) => {
-    await app.open({ projects: 'sample', api: getFakeApiUrl('current'), ...scenario });
-    await app.press(...getControlNames(app.t));
-  };
-}
 
 /** Every screen and state of the app, each with the steps that reach it. */
 export const SCREEN_STATES: Record<string, OpenState> = {
@@ -235,4 +178,10 @@ export const SCREEN_STATES: Record<string, OpenState> = {
     serializeBackup(createLargeFarm(7, 4), '2026-10-01T10:00:00.000Z'),
   ),
   'backup-error': createRestoreState('name;area'),
+
+  'extreme-home': createExtremeState((t) => [t('common.back')]),
+  'extreme-overview': createExtremeState(() => []),
+  'extreme-order': createExtremeState((t) => [t('steps.order')]),
+  'extreme-profit': createExtremeState((t) => [t('steps.profit')]),
+  'extreme-season': createExtremeState((t) => [t('common.back'), t('tabs.season')]),
 };

@@ -10,7 +10,7 @@ const ANIMATION_DURATION_MS = 700;
 
 const DEVICES = [
   { language: 'en', viewport: { width: 390, height: 844 } },
-  { language: 'fr', viewport: { width: 360, height: 740 } },
+  { language: 'fr', viewport: { width: 375, height: 667 } },
   { language: 'de', viewport: { width: 320, height: 640 } },
 ] as const;
 

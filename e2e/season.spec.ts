@@ -28,8 +28,12 @@ test('a whole season is still there after a reload', async ({ app, page }) => {
   await app.save();
 
   await app.press('Profitability');
-  await app.getField('Hybrid: Grain price').pressSequentially('190');
-  await app.fill({ 'Hybrid: Grain yield': '9,2', 'Line: Grain yield': '8.6' });
+
+  await app.fill({
+    'Hybrid: Grain price': '190',
+    'Hybrid: Grain yield': '9,2',
+    'Line: Grain yield': '8.6',
+  });
   await app.save();
 
   await page.reload();
@@ -56,21 +60,38 @@ test('a swipe deletes a project', async ({ app, page }) => {
   await expect(app.getText('No projects yet')).toBeVisible();
 });
 
-test('a farm of six plots and two varieties is ordered, backed up and restored', async ({
+async function saveEveryStep(app: AppDriver): Promise<void> {
+  const fieldsByStep = {
+    Order: {},
+    Sowing: { 'Drill width': '3' },
+    Emergence: { 'Count 1: Plants': '14' },
+    Profitability: {
+      'Hybrid: Grain yield': '9',
+      'Line: Grain yield': '8.5',
+      'Line: Grain price': '200',
+    },
+  };
+  for (const [stepName, fields] of Object.entries(fieldsByStep)) {
+    await app.press(stepName);
+    await app.fill(fields);
+    await app.save();
+  }
+}
+
+test('a season of six plots and two varieties is totalled after a restore', async ({
   app,
   page,
 }) => {
+  test.slow();
   await app.open();
   await createProject(app, 'Plot 1', '24.5');
-  await app.press('Order');
-  await app.save();
+  await saveEveryStep(app);
   for (const [index, area] of ['35.2', '14.1', '6.75', '18.3', '9.9'].entries()) {
     await app.press('More actions', 'Duplicate as another plot');
     await app.fill({ Name: `Plot ${index + 2}`, Area: area });
     if (index === 2) await app.press('Variety', 'Hyligo');
     await app.save();
-    await app.press('Order');
-    await app.save();
+    await saveEveryStep(app);
   }
   await app.press('Back', 'Settings', 'Back up and restore', 'Save the backup');
   const backupText = await app.readFakeOutput();
@@ -91,4 +112,5 @@ test('a farm of six plots and two varieties is ordered, backed up and restored',
   // 73.8 ha and 34.95 ha at 130 seeds/m² are 191.88 and 90.87 units.
   await expect(app.getText('192 units of 500,000 seeds')).toBeVisible();
   await expect(app.getText('91 units of 500,000 seeds')).toBeVisible();
+  await expect(app.getText('6 plots from their forecast')).toBeVisible();
 });

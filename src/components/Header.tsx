@@ -32,7 +32,7 @@ export function Header({ title, subtitle, action }: Props): ReactElement {
           {title}
         </AppText>
         {subtitle && (
-          <AppText variant="caption" color="onBrand" numberOfLines={2}>
+          <AppText variant="caption" color="onBrand">
             {subtitle}
           </AppText>
         )}

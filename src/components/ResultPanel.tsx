@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { colors, radii, sizes, spacing, type ResultTone } from '@/constants/theme';
 
-type Props = { children: ReactNode; tone?: 'positive' | 'negative' | 'neutral' };
+type Props = { children: ReactNode; tone?: ResultTone };
 
-export function ResultPanel({ children, tone = 'positive' }: Props): ReactElement {
+export function ResultPanel({ children, tone = 'success' }: Props): ReactElement {
   return <View style={[styles.panel, styles[tone]]}>{children}</View>;
 }
 
@@ -16,7 +16,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: sizes.border,
   },
-  positive: { backgroundColor: colors.selectedFill, borderColor: colors.accent },
-  negative: { backgroundColor: colors.lossFill, borderColor: colors.lossBorder },
+  success: { backgroundColor: colors.selectedFill, borderColor: colors.accent },
+  warning: { backgroundColor: colors.warningFill, borderColor: colors.chartOutOfRange },
+  error: { backgroundColor: colors.lossFill, borderColor: colors.lossBorder },
   neutral: { backgroundColor: colors.neutralFill, borderColor: colors.divider },
 });

@@ -7,11 +7,24 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type Props = { label: string; onPress(): void; icon?: IconName; color?: ColorName };
+type Props = {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+  color?: ColorName;
+  isDisabled?: boolean;
+};
 
-export function TextButton({ label, onPress, icon, color = 'brand' }: Props): ReactElement {
+export function TextButton({
+  label,
+  onPress,
+  icon,
+  color: enabledColor = 'brand',
+  isDisabled,
+}: Props): ReactElement {
+  const color = isDisabled ? 'caption' : enabledColor;
   return (
-    <Touchable label={label} onPress={onPress} style={styles.button}>
+    <Touchable label={label} onPress={onPress} disabled={isDisabled} style={styles.button}>
       {icon && <Icon name={icon} color={color} size={sizes.iconSmall} />}
       <AppText variant="label" color={color} style={!icon && styles.underline}>
         {label}

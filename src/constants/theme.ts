@@ -56,6 +56,7 @@ export const tones = {
 } as const satisfies Record<string, ColorPair>;
 
 export type Tone = keyof typeof tones;
+export type ResultTone = Exclude<Tone, 'info'>;
 
 export const bandColors = {
   early: { text: colors.brandDark, fill: '#DCEFB4' },

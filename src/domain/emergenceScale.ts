@@ -8,6 +8,6 @@ export function createEmergenceScale(range: PlantRange): (plantsM2: number) => n
   const span = Math.max(range.maxPlantsM2 - range.minPlantsM2, 1);
   return (plantsM2) => {
     const positionPct = 30 + (40 * (plantsM2 - range.minPlantsM2)) / span;
-    return Math.min(96, Math.max(4, positionPct));
+    return Math.min(95, Math.max(5, positionPct));
   };
 }

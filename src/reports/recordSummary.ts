@@ -1,4 +1,4 @@
-import type { Tone } from '@/constants/theme';
+import type { ResultTone } from '@/constants/theme';
 import type { Verdict } from '@/domain/emergence';
 import { getProfitOutcome, type ProfitOutcome } from '@/domain/profit';
 import { isSownInWindow, type StepRecord } from '@/domain/records';
@@ -6,19 +6,19 @@ import type { Localizer } from '@/i18n/localizer';
 
 import { describeUnits, formatDifference, formatPlantsM2 } from './resultText';
 
-export const VERDICT_TONES: Record<Verdict, Tone> = {
+export const VERDICT_TONES: Record<Verdict, ResultTone> = {
   low: 'warning',
   ok: 'success',
   high: 'warning',
 };
 
-export const OUTCOME_TONES: Record<ProfitOutcome, Tone> = {
+export const OUTCOME_TONES: Record<ProfitOutcome, ResultTone> = {
   gain: 'success',
   loss: 'error',
   tie: 'neutral',
 };
 
-export type RecordSummary = { headline: string; caption: string; tone: Tone };
+export type RecordSummary = { headline: string; caption: string; tone: ResultTone };
 
 export function summarizeRecord(localizer: Localizer, record: StepRecord): RecordSummary {
   const { t, numbers, dates } = localizer;

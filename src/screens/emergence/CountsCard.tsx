@@ -23,18 +23,19 @@ type Props = {
   showsSavedCounts: boolean;
 };
 
-/** Offered only while the form shows a saved check, so that it never clears unsaved counts. */
-function RestartButton({
-  form,
-  onPress,
-}: {
-  form: EmergenceForm;
-  onPress(): void;
-}): ReactElement | null {
+type RestartButtonProps = { form: EmergenceForm; onPress(): void };
+
+/** Enabled only while the form shows a saved check, so that it never clears unsaved counts. */
+function RestartButton({ form, onPress }: RestartButtonProps): ReactElement {
   const { t } = useLocalizer();
   const { isDirty } = useFormState({ control: form.control });
-  return isDirty ? null : (
-    <TextButton icon="refresh" label={t('emergence.restart')} onPress={onPress} />
+  return (
+    <TextButton
+      icon="refresh"
+      label={t('emergence.restart')}
+      isDisabled={isDirty}
+      onPress={onPress}
+    />
   );
 }
 

@@ -14,6 +14,7 @@ import { ResultPanel } from '@/components/ResultPanel';
 import { Screen } from '@/components/Screen';
 import { ValueRow } from '@/components/ValueRow';
 import { withProject, type ProjectProps } from '@/components/withProject';
+import { tones } from '@/constants/theme';
 import { useLocalizer } from '@/i18n/context';
 import type { ScreenProps } from '@/navigation/routes';
 import { describeRecordOrigin, listRecordSections } from '@/reports/recordDetails';
@@ -34,9 +35,10 @@ function RecordDetails({ navigation, route, document }: Props): ReactElement {
   if (record === undefined) throw new Error(`projectId=${projectId} has no recordId=${recordId}`);
 
   const { headline, caption, tone } = summarizeRecord(localizer, record);
+  // An order and a sowing have no verdict, and look as they do in their calculator.
+  const panelTone = record.step === 'order' || record.step === 'sowing' ? 'success' : tone;
   const staleness = describeStaleness(localizer, document, record);
   const savedAt = dates.formatDate(record.savedAt, 'dateTime');
-  const isLoss = tone === 'error';
 
   async function confirmDeletion(): Promise<void> {
     await deleteRecord(projectId, recordId);
@@ -62,9 +64,9 @@ function RecordDetails({ navigation, route, document }: Props): ReactElement {
   return (
     <Screen header={header}>
       {staleness && <Notice tone="warning" title={t('status.stale')} message={staleness} />}
-      <ResultPanel tone={isLoss ? 'negative' : 'positive'}>
+      <ResultPanel tone={panelTone}>
         <View>
-          <AppText variant="heroTitle" color={isLoss ? 'error' : 'brandDark'}>
+          <AppText variant="heroTitle" color={tones[panelTone].text}>
             {headline}
           </AppText>
           <AppText color="label">{caption}</AppText>

@@ -21,7 +21,6 @@ import { formatBreakEven, formatDifference, formatYieldDelta } from '@/reports/r
 
 import { CROPS, type Crop, type ProfitForm } from './schema';
 
-const PANEL_TONES = { gain: 'positive', loss: 'negative', tie: 'neutral' } as const;
 const BAR_COLORS: Record<Crop, string> = { hybrid: colors.brand, line: colors.chartNeutral };
 
 type Props = { form: ProfitForm; areaHa: number };
@@ -59,7 +58,7 @@ export function ProfitResults({ form, areaHa }: Props): ReactElement {
   }
 
   return (
-    <ResultPanel tone={PANEL_TONES[outcome]}>
+    <ResultPanel tone={OUTCOME_TONES[outcome]}>
       <Figure
         caption={result ? t(`profit.outcomes.${outcome}`) : t('season.profitTitle')}
         value={formatDifference(localizer, result?.diffHa)}
