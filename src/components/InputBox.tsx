@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
+    paddingRight: 0,
     fontFamily: typography.heading.fontFamily,
     fontSize: typography.heading.fontSize,
     color: colors.text,
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  unit: { flexShrink: 0, paddingRight: spacing.md },
+  unit: { flexShrink: 0, paddingRight: spacing.sm },
 });

@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
   stepper: { flex: 1 },
   stepButton: { borderRadius: radii.input, backgroundColor: colors.iconTile },
   plants: { flex: 1 },
-  plantsInput: { paddingLeft: spacing.xs, textAlign: 'center' },
+  plantsInput: { paddingLeft: 0, textAlign: 'center' },
   length: { width: '28%', minWidth: sizes.rowLengthInputWidth },
   lengthHeader: { width: '40%' },
   // Half of the touch target's padding lies in the card's own padding.
