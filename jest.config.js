@@ -18,7 +18,8 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test of a worker also transforms most of React Native.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',

@@ -126,6 +126,25 @@ test('"Start a new check" empties the counts and sets today’s date', async () 
   expect(getControl('Count date: 12 Oct 2026')).toBeOnTheScreen();
 });
 
+test('typed counts stay editable after viewing an older record', async () => {
+  await openStep(buildDocument({}, buildCheck()), 'Emergence');
+  await press('Add a count');
+  await fill({ 'Count 2: Plants': '18' });
+
+  await press('History', '112 plants/m²', 'Back', 'Back');
+  await fill({ 'Count 1: Plants': '12' });
+
+  expect(screen.getByLabelText('120 plants/m²')).toBeOnTheScreen();
+});
+
+test('"Start a new check" cannot clear unsaved counts', async () => {
+  await openStep(buildDocument({}, buildCheck()), 'Emergence');
+
+  await fill({ 'Count 1: Plants': '12' });
+
+  expect(getControl('Start a new check')).toBeDisabled();
+});
+
 describe('unsaved counts', () => {
   async function typeCounts() {
     const services = await openStep(buildDocument(), 'Emergence');
