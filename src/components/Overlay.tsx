@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,11 @@ type Props = { onClose(): void; children: ReactNode };
 export function Overlay({ onClose, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+
+  // A field below the overlay would otherwise keep the keyboard open over it.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   return (
     <Modal

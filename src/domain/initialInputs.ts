@@ -17,7 +17,13 @@ import {
 import type { OrderInputs, OrderPlan, SowingSetup, StandardFigures, StepRecord } from './records';
 import { getSeasonDate, isInSeason } from './season';
 import { findStandardByDate, getStandardByBand, type Band } from './sowingBand';
-import { findCurrentRecord, findOrderCostPerHa, hasOrderCostChanged, isStale } from './staleness';
+import {
+  findCurrentRecord,
+  findOrderCostPerHa,
+  getOrderBand,
+  hasOrderCostChanged,
+  isStale,
+} from './staleness';
 
 export type InitialInputContext = {
   document: ProjectDocument;
@@ -46,10 +52,6 @@ function isDensityReusable(
     hasSameVariety(document, record) &&
     record.inputSnapshot.standard.targetSeedsM2 === standard.targetSeedsM2
   );
-}
-
-function getOrderBand(document: ProjectDocument): Band {
-  return findCurrentRecord(document, 'order')?.band ?? 'optimal';
 }
 
 export function getInitialOrderInputs(context: InitialInputContext): OrderInputs {

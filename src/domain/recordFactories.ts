@@ -25,7 +25,7 @@ import type {
   SowingSetup,
 } from './records';
 import { findStandardByDate, getStandardByBand, type Band } from './sowingBand';
-import { findCurrentRecord, findOrderCostPerHa } from './staleness';
+import { findCurrentRecord, findOrderCostPerHa, getOrderBand } from './staleness';
 
 export type RecordContext = {
   document: ProjectDocument;
@@ -148,7 +148,7 @@ export function createProfitBalance(inputs: ProfitInputs, context: RecordContext
   const { document } = context;
   return {
     step: 'profit',
-    ...createRecordBase(context, findCurrentRecord(document, 'order')?.band ?? 'optimal'),
+    ...createRecordBase(context, getOrderBand(document)),
     ...inputs,
     ...calculateProfit({ ...inputs, areaHa: document.project.areaHa }),
     orderCostPerHa: findOrderCostPerHa(document),

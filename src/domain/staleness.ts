@@ -1,10 +1,16 @@
 import { calculateCostPerHa } from './order';
 import { findLatestRecord, type ProjectDocument } from './project';
 import type { ProfitBalance, RecordOf, Step, StepRecord } from './records';
+import type { Band } from './sowingBand';
 
 export type StaleReason = 'region' | 'variety' | 'area' | 'rowSpacing' | 'sowingBand' | 'orderCost';
 
 export type StepStatus = 'todo' | 'done' | 'stale';
+
+/** The band of the current order, or optimal without one. */
+export function getOrderBand(document: ProjectDocument): Band {
+  return findCurrentRecord(document, 'order')?.band ?? 'optimal';
+}
 
 export function findOrderCostPerHa(document: ProjectDocument): number | null {
   const order = findCurrentRecord(document, 'order');

@@ -19,6 +19,7 @@ import {
   formatBreakEven,
   formatDifference,
   formatPlantsM2,
+  formatSeedRate,
   formatYieldDelta,
 } from './resultText';
 
@@ -83,10 +84,7 @@ function listSowingSections(localizer: Localizer, sowing: SowingSetup): DetailSe
         t('sowing.window'),
         isSownInWindow(sowing) ? describeBand(localizer, sowing) : t('sowing.outsideWindow'),
       ],
-      [
-        t('sowing.seedRate'),
-        numbers.formatQuantity(sowing.targetKgHa, 'kilogramsHa', { decimals: 1 }),
-      ],
+      [t('sowing.seedRate'), formatSeedRate(localizer, sowing.targetKgHa)],
       [
         t('calibration.targetWeight'),
         numbers.formatQuantity(sowing.targetGrams, 'grams', { decimals: 1 }),

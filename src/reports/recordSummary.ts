@@ -4,7 +4,7 @@ import { getProfitOutcome, type ProfitOutcome } from '@/domain/profit';
 import { isSownInWindow, type StepRecord } from '@/domain/records';
 import type { Localizer } from '@/i18n/localizer';
 
-import { describeUnits, formatDifference, formatPlantsM2 } from './resultText';
+import { describeUnits, formatDifferencePerHa, formatPlantsM2, formatSeedRate } from './resultText';
 
 export const VERDICT_TONES: Record<Verdict, ResultTone> = {
   low: 'warning',
@@ -32,7 +32,7 @@ export function summarizeRecord(localizer: Localizer, record: StepRecord): Recor
       };
     case 'sowing':
       return {
-        headline: numbers.formatQuantity(record.targetKgHa, 'kilogramsHa', { decimals: 1 }),
+        headline: formatSeedRate(localizer, record.targetKgHa),
         caption: `${dates.formatDate(record.sowingDate, 'dayMonth')} · ${t(isSownInWindow(record) ? `sowing.windows.${record.band}` : 'sowing.outsideWindow')}`,
         tone: 'neutral',
       };
@@ -45,7 +45,7 @@ export function summarizeRecord(localizer: Localizer, record: StepRecord): Recor
     case 'profit': {
       const outcome = getProfitOutcome(record.diffHa);
       return {
-        headline: `${formatDifference(localizer, record.diffHa)}/ha`,
+        headline: formatDifferencePerHa(localizer, record.diffHa),
         caption: `${t(`profit.modes.${record.mode}`)} · ${t(`profit.outcomes.${outcome}`)}`,
         tone: OUTCOME_TONES[outcome],
       };

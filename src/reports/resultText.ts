@@ -116,6 +116,14 @@ export function formatDifference({ numbers }: Localizer, euros: number | undefin
   return numbers.formatEuros(euros, { isSigned: true, decimals });
 }
 
+export function formatDifferencePerHa(localizer: Localizer, diffHa: number): string {
+  return `${formatDifference(localizer, diffHa)}/ha`;
+}
+
+export function formatSeedRate({ numbers }: Localizer, targetKgHa: number | undefined): string {
+  return numbers.formatQuantity(targetKgHa, 'kilogramsHa', { decimals: 1 });
+}
+
 export function formatBreakEven(
   { numbers }: Localizer,
   breakEvenT: number | null | undefined,

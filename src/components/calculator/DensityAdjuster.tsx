@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import * as z from 'zod';
 
 import {
@@ -105,10 +104,7 @@ export function DensityAdjuster({ standardSeedsM2, onApply }: Props): ReactEleme
       <TextButton
         icon="options-outline"
         label={t('adjustment.title')}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <Sheet title={t('adjustment.title')} onClose={() => setIsOpen(false)}>

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { SowingWindow } from '@/domain/sowingBand';
@@ -26,10 +25,7 @@ export function DateField({ label, date, onChange, windows = [] }: Props): React
         label={label}
         text={dates.formatDate(date)}
         icon="calendar-outline"
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>

@@ -47,10 +47,9 @@ export function SaveBar<Input extends FieldValues, Output, Result>({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isSaved = state.status === 'succeeded';
 
-  usePreventRemove((isDirty || hasOtherChanges) && !isSaved, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove((isDirty || hasOtherChanges) && !isSaved, ({ data }) =>
+    setBlockedAction(data.action),
+  );
 
   const handleSaved = useEffectEvent((result: Result) => {
     playSuccessHaptic();

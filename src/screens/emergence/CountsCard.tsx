@@ -20,7 +20,7 @@ import { EMPTY_COUNT, type EmergenceForm } from './schema';
 type Props = {
   form: EmergenceForm;
   sowingDate: CalendarDate | undefined;
-  showsSavedCounts: boolean;
+  isShowingSavedCounts: boolean;
 };
 
 type RestartButtonProps = { form: EmergenceForm; onPress(): void };
@@ -39,7 +39,7 @@ function RestartButton({ form, onPress }: RestartButtonProps): ReactElement {
   );
 }
 
-export function CountsCard({ form, sowingDate, showsSavedCounts }: Props): ReactElement {
+export function CountsCard({ form, sowingDate, isShowingSavedCounts }: Props): ReactElement {
   const { t, dates } = useLocalizer();
   const today = useToday();
   const { fields, append, remove, replace } = useFieldArray({
@@ -61,7 +61,7 @@ export function CountsCard({ form, sowingDate, showsSavedCounts }: Props): React
 
   return (
     <Card icon="list-outline" title={t('emergence.counts')}>
-      {showsSavedCounts && <RestartButton form={form} onPress={restartCheck} />}
+      {isShowingSavedCounts && <RestartButton form={form} onPress={restartCheck} />}
       <DateField
         label={t('fields.countDate')}
         date={countDate}

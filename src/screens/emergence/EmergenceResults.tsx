@@ -29,14 +29,25 @@ import { useProjectStore, useStores } from '@/store/context';
 
 import type { EmergenceForm } from './schema';
 
+type FormResult = Partial<EmergenceInputs> & {
+  result: ReturnType<typeof calculateEmergence> | undefined;
+  isValid: boolean;
+};
+
+function useEmergenceResult(form: EmergenceForm, standard: RegionalStandard): FormResult {
+  const { values, isValid } = useParsedValues(form);
+  const { counts, rowSpacingCm } = values;
+  const result = calculateIfDefined({ ...standard, counts, rowSpacingCm }, calculateEmergence);
+  return { ...values, result, isValid };
+}
+
 type Props = { form: EmergenceForm; standard: RegionalStandard };
 
 type ResultProps = Props & { sownSeedsM2: number | undefined };
 
 export function EmergenceGauge({ form, standard, sownSeedsM2 }: ResultProps): ReactElement {
   const { t, numbers } = useLocalizer();
-  const { counts, rowSpacingCm } = useParsedValues(form).values;
-  const result = calculateIfDefined({ ...standard, counts, rowSpacingCm }, calculateEmergence);
+  const { counts, rowSpacingCm, result } = useEmergenceResult(form, standard);
   const range = counts && rowSpacingCm ? calculateCountRange(counts, rowSpacingCm) : undefined;
 
   const stats: Stat[] = [];
@@ -97,11 +108,7 @@ export function EmergenceAdvice({
   reference,
 }: Props & { reference: ReferenceSnapshot }): ReactElement | null {
   const { translate } = useLocalizer();
-  const { counts, rowSpacingCm } = useParsedValues(form).values;
-  const verdict = calculateIfDefined(
-    { ...standard, counts, rowSpacingCm },
-    calculateEmergence,
-  )?.verdict;
+  const verdict = useEmergenceResult(form, standard).result?.verdict;
   if (verdict === undefined) return null;
 
   return (
@@ -123,9 +130,7 @@ export function EmergenceFooter({
   const { t } = localizer;
   const { drafts } = useStores();
   const addRecord = useProjectStore((state) => state.addRecord);
-  const { values, isValid } = useParsedValues(form);
-  const { counts, rowSpacingCm } = values;
-  const result = calculateIfDefined({ ...standard, counts, rowSpacingCm }, calculateEmergence);
+  const { counts, rowSpacingCm, result, isValid } = useEmergenceResult(form, standard);
 
   // A draft that could not be removed only reappears as unsaved counts, which loses nothing.
   const removeDraft = (): Promise<void> => drafts.remove(projectId).catch(() => undefined);

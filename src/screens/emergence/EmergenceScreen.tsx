@@ -89,7 +89,7 @@ function Emergence({ document, reference }: ProjectProps): ReactElement {
       <CountsCard
         form={form}
         sowingDate={sowing?.sowingDate}
-        showsSavedCounts={!draft && initialInputs.counts.length > 0}
+        isShowingSavedCounts={!draft && initialInputs.counts.length > 0}
       />
       <EmergenceAdvice form={form} standard={standard} reference={reference} />
     </CalculatorScreen>

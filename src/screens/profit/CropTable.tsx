@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -47,10 +47,7 @@ function LineVarietyButton({ form, document }: Omit<Props, 'reference'>): ReactE
       <Touchable
         label={`${t('profit.lineVariety')}: ${name}`}
         disabled={varieties.length === 0}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
       >
         <AppText variant="bodyStrong">{t('profit.line')}</AppText>
         <AppText variant="caption" color="caption" style={varieties.length > 0 && styles.link}>

@@ -11,7 +11,7 @@ import { createProfitBalance } from '@/domain/recordFactories';
 import { useLocalizer } from '@/i18n/context';
 import { DASH } from '@/i18n/numberFormatter';
 import { useAppNavigation } from '@/navigation/routes';
-import { formatDifference } from '@/reports/resultText';
+import { formatDifferencePerHa } from '@/reports/resultText';
 import { useCatalog, useProjectStore } from '@/store/context';
 
 import type { ProfitForm, ProfitValues } from './schema';
@@ -55,7 +55,7 @@ export function ProfitFooter({
       isValid={isValid}
       hasOtherChanges={isOtherFormDirty}
       summary={{
-        title: outcome ? `${formatDifference(localizer, diffHa)}/ha` : DASH,
+        title: diffHa === undefined ? DASH : formatDifferencePerHa(localizer, diffHa),
         caption: outcome && `${t(`profit.modes.${mode}`)} · ${t(`profit.outcomes.${outcome}`)}`,
         invalidCaption: t('profit.enterFigures'),
         color: outcome === 'loss' ? 'error' : 'text',

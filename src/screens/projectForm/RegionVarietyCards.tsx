@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -81,7 +80,6 @@ export function RegionVarietyCards({ form, editedProject }: Props): ReactElement
   });
 
   function openSheet(kind: OpenSheet['kind']): void {
-    Keyboard.dismiss();
     locator.cancel();
     setSheet({ kind });
   }

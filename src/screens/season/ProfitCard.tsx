@@ -11,7 +11,7 @@ import type { SeasonProfit } from '@/domain/seasonSummary';
 import { useLocalizer } from '@/i18n/context';
 import { useAppNavigation } from '@/navigation/routes';
 import { OUTCOME_TONES } from '@/reports/recordSummary';
-import { formatDifference } from '@/reports/resultText';
+import { formatDifference, formatDifferencePerHa } from '@/reports/resultText';
 
 import { PagedList } from './PagedList';
 import { ProjectLink } from './ProjectLink';
@@ -58,7 +58,7 @@ export function ProfitCard({
           <ProjectLink
             key={project.id}
             name={project.name}
-            caption={`${t(`profit.modes.${balance.mode}`)} · ${formatDifference(localizer, balance.diffHa)}/ha`}
+            caption={`${t(`profit.modes.${balance.mode}`)} · ${formatDifferencePerHa(localizer, balance.diffHa)}`}
             value={formatDifference(localizer, balance.diffFarm)}
             valueColor={balance.diffFarm < 0 ? 'error' : 'text'}
             onPress={() => openBalance(balance)}

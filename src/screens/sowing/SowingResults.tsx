@@ -15,7 +15,7 @@ import { createSowingSetup } from '@/domain/recordFactories';
 import type { Band } from '@/domain/sowingBand';
 import { findCurrentRecord } from '@/domain/staleness';
 import { useLocalizer } from '@/i18n/context';
-import { describeUnits } from '@/reports/resultText';
+import { describeUnits, formatSeedRate } from '@/reports/resultText';
 import { useProjectStore } from '@/store/context';
 
 import type { SowingForm } from './schema';
@@ -78,7 +78,8 @@ export function SeedRateResults({ form, document }: ResultsProps): ReactElement 
 type FooterProps = { form: SowingForm; projectId: string; band: Band };
 
 export function SowingFooter({ form, projectId, band }: FooterProps): ReactElement {
-  const { t, numbers } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, numbers } = localizer;
   const addRecord = useProjectStore((state) => state.addRecord);
   const { values, isValid } = useParsedValues(form);
   const { targetSeedsM2, tgwG, widthM } = values;
@@ -89,7 +90,7 @@ export function SowingFooter({ form, projectId, band }: FooterProps): ReactEleme
       form={form}
       isValid={isValid}
       summary={{
-        title: numbers.formatQuantity(targetKgHa, 'kilogramsHa', { decimals: 1 }),
+        title: formatSeedRate(localizer, targetKgHa),
         caption: `${numbers.formatQuantity(targetSeedsM2, 'seedsM2')} · ${t(`bands.${band}`)}`,
         invalidCaption: widthM === undefined ? t('sowing.enterWidth') : undefined,
       }}
